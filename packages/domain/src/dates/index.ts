@@ -1,0 +1,3 @@
+export * from './calendar-dates';
+export * from './future-times';
+export * from './history-window';

@@ -1,0 +1,7 @@
+export * from './chat';
+export * from './dates';
+export * from './group-by';
+export * from './health';
+export * from './meals';
+export * from './plan';
+export * from './tracking';
