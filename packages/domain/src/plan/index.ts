@@ -1,1 +1,12 @@
-export {};
+export * from './allergens';
+export * from './copy-plan-items';
+export * from './diff-plan-items';
+export * from './diff-targets';
+export * from './edit-plan-items';
+export * from './item-content';
+export * from './plan-content';
+export * from './plan-rows';
+export * from './planned-totals';
+export * from './review-warnings';
+export * from './sort-plan-items';
+export * from './templates';

@@ -1,0 +1,64 @@
+import type {
+  CalendarDate,
+  PlanItem,
+  PlanItemKind,
+  TemplateCategory,
+  TemplateItem,
+  TemplateOverview,
+} from '@sorrel/contracts';
+
+import { addDays, countDaysBetween, listDates } from '../dates';
+import { listItemAllergens } from './allergens';
+import { clearPlanDays, type CopyOptions } from './copy-plan-items';
+import { appendPlanItems } from './edit-plan-items';
+import { sortPlanItems } from './sort-plan-items';
+
+const CATEGORY_BY_KIND: Record<PlanItemKind, TemplateCategory> = {
+  meal: 'meal',
+  exercise: 'exercise',
+  tip: 'tip',
+  motivation: 'tip',
+};
+
+function countTemplateDays(items: readonly TemplateItem[]): number {
+  return items.reduce((dayCount, item) => Math.max(dayCount, item.dayOffset + 1), 0);
+}
+
+export function getTemplateOverview(items: readonly TemplateItem[]): TemplateOverview {
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+  return {
+    category: onlyItem ? CATEGORY_BY_KIND[onlyItem.kind] : 'program',
+    itemCount: items.length,
+    dayCount: countTemplateDays(items),
+    allergens: [...new Set(items.flatMap(listItemAllergens))].sort(),
+    kcal: onlyItem?.kcal ?? null,
+    proteinG: onlyItem?.proteinG ?? null,
+    durationMin: onlyItem?.durationMin ?? null,
+  };
+}
+
+/** Items on `startDate` get `dayOffset` 0. */
+export function createTemplateItems(
+  items: readonly PlanItem[],
+  startDate: CalendarDate,
+): TemplateItem[] {
+  return sortPlanItems(items).map(({ id, date, ...content }) => ({
+    ...content,
+    dayOffset: countDaysBetween(startDate, date),
+  }));
+}
+
+export function applyTemplate(
+  items: readonly PlanItem[],
+  options: CopyOptions & { templateItems: readonly TemplateItem[]; startDate: CalendarDate },
+): PlanItem[] {
+  const { templateItems, startDate, mode, createId } = options;
+  const copies = templateItems.map(({ dayOffset, ...content }) => ({
+    ...content,
+    id: createId(),
+    date: addDays(startDate, dayOffset),
+  }));
+  const toDate = addDays(startDate, countTemplateDays(templateItems) - 1);
+  const targetDates = listDates({ fromDate: startDate, toDate });
+  return appendPlanItems(mode === 'replace' ? clearPlanDays(items, targetDates) : items, copies);
+}
