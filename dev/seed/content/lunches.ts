@@ -1,0 +1,100 @@
+import { createMeal } from './create-meal';
+
+export const LUNCHES = {
+  lentilSoup: createMeal('lunch', {
+    title: 'Lentil soup with rye toast',
+    portion: '2 cups of soup and 1 slice of toast',
+    recipeServingCount: 4,
+    nutrition: { kcal: 520, proteinG: 29, carbsG: 78, fatG: 10, fiberG: 14, calciumMg: 190 },
+    allergens: ['milk', 'wheat'],
+    ingredients: [
+      '1 1/2 cups red lentils',
+      '1 yellow onion',
+      '3 carrots',
+      '2 tbsp olive oil',
+      '2 tsp ground cumin',
+      '6 cups vegetable broth',
+      '1 cup plain Greek yogurt',
+      '4 slices rye bread',
+    ],
+    instructions: [
+      'Soften the chopped onion and carrots in the oil for 6 minutes, then stir in the cumin.',
+      'Add the rinsed lentils and the broth. Simmer for 20 minutes.',
+      'Top each bowl with yogurt and serve with toast. Freeze what you won’t eat within 3 days.',
+    ],
+  }),
+  turkeyWrap: createMeal('lunch', {
+    title: 'Turkey avocado wrap',
+    portion: '1 wrap',
+    nutrition: { kcal: 540, proteinG: 35, carbsG: 44, fatG: 25, fiberG: 10, calciumMg: 350 },
+    allergens: ['milk', 'wheat'],
+    ingredients: [
+      '1 whole-wheat tortilla',
+      '3 oz sliced roast turkey',
+      '1 slice Swiss cheese',
+      '1/2 avocado',
+      '1 cup baby spinach',
+    ],
+    instructions: [
+      'Mash the avocado over the tortilla and season with pepper.',
+      'Layer on the turkey, cheese and spinach. Roll tightly and cut in half.',
+    ],
+  }),
+  salmonBowl: createMeal('lunch', {
+    title: 'Salmon quinoa bowl',
+    portion: '1 bowl, about 430 g',
+    nutrition: { kcal: 520, proteinG: 36, carbsG: 40, fatG: 24, fiberG: 8, calciumMg: 140 },
+    allergens: ['fish'],
+    ingredients: [
+      '5 oz salmon fillet',
+      '1/4 cup quinoa',
+      '1 1/2 cups broccoli florets',
+      '1/2 tbsp olive oil',
+      '1/2 lemon',
+    ],
+    instructions: [
+      'Simmer the quinoa in twice as much water for 15 minutes.',
+      'Toss the broccoli in the oil and roast it with the salmon at 400°F for 12 to 15 minutes.',
+      'Serve on the quinoa and squeeze the lemon over everything.',
+    ],
+  }),
+  farroSalad: createMeal('lunch', {
+    title: 'Chicken and farro salad',
+    portion: '1 large bowl',
+    recipeServingCount: 2,
+    nutrition: { kcal: 510, proteinG: 36, carbsG: 44, fatG: 21, fiberG: 7, calciumMg: 170 },
+    allergens: ['milk', 'wheat'],
+    ingredients: [
+      '8 oz chicken breast',
+      '1/2 cup farro',
+      '1 cucumber',
+      '1 cup cherry tomatoes',
+      '4 tbsp crumbled feta',
+      '2 tbsp olive oil',
+      '1 lemon',
+    ],
+    instructions: [
+      'Boil the farro for 25 minutes, then drain and cool.',
+      'Grill the chicken until it reaches 165°F, about 6 minutes a side, and slice it.',
+      'Toss with the chopped vegetables, feta, oil and lemon juice.',
+    ],
+  }),
+  tunaSalad: createMeal('lunch', {
+    title: 'Tuna and white bean salad',
+    portion: '1 bowl and 1 slice of bread',
+    nutrition: { kcal: 530, proteinG: 37, carbsG: 57, fatG: 17, fiberG: 13, calciumMg: 200 },
+    allergens: ['fish', 'wheat'],
+    ingredients: [
+      '3 oz canned tuna',
+      '3/4 cup canned white beans',
+      '1/2 cup cherry tomatoes',
+      '1 tbsp olive oil',
+      '1/2 lemon',
+      '1 slice whole-grain bread',
+    ],
+    instructions: [
+      'Drain the tuna, rinse the beans and halve the tomatoes.',
+      'Toss with the oil and lemon juice, and serve with the bread.',
+    ],
+  }),
+};
