@@ -1,8 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import type { CalendarDate, DateRange } from '@sorrel/contracts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './time-units';
+
 export const DAYS_PER_WEEK = 7;
 
 // Arithmetic uses day numbers, which no process time zone or daylight saving rule can shift.
@@ -10,12 +9,8 @@ function getDayNumber(date: CalendarDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-function formatEpochDate(epochMs: number): CalendarDate {
-  return new Date(epochMs).toISOString().slice(0, 10);
-}
-
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return formatEpochDate((getDayNumber(date) + dayCount) * DAY_MS);
+  return new Date((getDayNumber(date) + dayCount) * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Negative when `toDate` is before `fromDate`. */
@@ -39,6 +34,11 @@ export function getWeekRange(date: CalendarDate): DateRange {
   return { fromDate, toDate: addDays(fromDate, DAYS_PER_WEEK - 1) };
 }
 
+/** The `dayCount` days that end on `toDate`. */
+export function getTrailingRange(toDate: CalendarDate, dayCount: number): DateRange {
+  return { fromDate: addDays(toDate, 1 - dayCount), toDate };
+}
+
 export function isDateInRange(date: CalendarDate, { fromDate, toDate }: DateRange): boolean {
   return fromDate <= date && date <= toDate;
 }
@@ -49,12 +49,4 @@ export function getEarlierDate(first: CalendarDate, second: CalendarDate): Calen
 
 export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
   return first > second ? first : second;
-}
-
-export function getDateAtOffset(instant: Date, utcOffsetMinutes: number): CalendarDate {
-  return formatEpochDate(instant.getTime() + utcOffsetMinutes * MINUTE_MS);
-}
-
-export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
-  return getDateAtOffset(instant, tzOffset(timeZone, instant));
 }

@@ -1,1 +1,10 @@
-export {};
+export * from './day-summaries';
+export * from './day-totals';
+export * from './log-entry-order';
+export * from './log-value-formats';
+export * from './metric-series';
+export * from './number-formats';
+export * from './number-inputs';
+export * from './progress-metrics';
+export * from './symptom-tags';
+export * from './units';
