@@ -34,3 +34,11 @@ export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const photoSchema = z.object({ id: idSchema, imageUrl: z.string() });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** A conversation has two sides. All staff share one side, and with it one read state. */
+export const conversationSideSchema = z.enum(['patient', 'staff']);
+export type ConversationSide = z.infer<typeof conversationSideSchema>;
+
+export function getSenderSide({ senderRole }: { senderRole: SenderRole }): ConversationSide {
+  return senderRole === 'patient' ? 'patient' : 'staff';
+}
