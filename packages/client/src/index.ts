@@ -1,3 +1,24 @@
 export { ApiError, type ApiErrorReason } from './api-error';
 export { createPatientApi, type PatientApi } from './patient-api';
 export { createStaffApi, type StaffApi } from './staff-api';
+export { getRetryDelayMs } from './retry-delay';
+export {
+  countExcessCharacters,
+  isDraftSendable,
+  type ChatComposer,
+  type PhotoError,
+} from './chat/chat-composer';
+export { ChatConnection } from './chat/chat-connection';
+export type { ChatHistory } from './chat/chat-history';
+export type { ChatOutbox } from './chat/chat-outbox';
+export {
+  createChatThread,
+  getUnsentMessages,
+  restoreUnsentMessages,
+  type ChatThread,
+} from './chat/chat-thread';
+export {
+  unsentMessagesSchema,
+  type OutgoingMessage,
+  type UnsentMessages,
+} from './chat/unsent-messages';

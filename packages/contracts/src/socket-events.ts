@@ -44,7 +44,9 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>;
  * A patient's state after her socket was subscribed; empty for staff. A device that holds the same
  * values has missed no event and needs no pull.
  */
-const patientSyncStateSchema = z.object({ cursor: z.string(), unreadMessageCount: z.int() }).partial();
+const patientSyncStateSchema = z
+  .object({ cursor: z.string(), unreadMessageCount: z.int() })
+  .partial();
 export type PatientSyncState = z.infer<typeof patientSyncStateSchema>;
 
 const senderSchema = messageSchema.pick({ senderId: true, senderName: true, senderRole: true });
