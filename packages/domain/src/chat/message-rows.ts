@@ -1,11 +1,22 @@
-import { getSenderSide, type ConversationSide, type Message } from '@sorrel/contracts';
-import { isSameDay } from 'date-fns/isSameDay';
+import {
+  getSenderSide,
+  type CalendarDate,
+  type ConversationSide,
+  type Message,
+} from '@sorrel/contracts';
 
-const GROUP_INTERVAL_MS = 5 * 60_000;
+import { getDateInTimeZone, MINUTE_MS } from '../dates';
+
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+
+interface DatedMessage {
+  message: Message;
+  /** The date of `sentAt` in the viewer's time zone. */
+  date: CalendarDate;
+}
 
 /** A message and its layout. A group is a run of messages that one sender wrote without a pause. */
-export interface MessageRow {
-  message: Message;
+export interface MessageRow extends DatedMessage {
   isOwnSide: boolean;
   isFirstOfDay: boolean;
   isFirstOfGroup: boolean;
@@ -14,30 +25,31 @@ export interface MessageRow {
   hasReceipt: boolean;
 }
 
-function isSameGroup(earlier: Message | undefined, later: Message | undefined): boolean {
+function isSameGroup(earlier: DatedMessage | undefined, later: DatedMessage | undefined): boolean {
   if (!earlier || !later) return false;
   return (
-    earlier.senderId === later.senderId &&
-    isSameDay(earlier.sentAt, later.sentAt) &&
-    Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < GROUP_INTERVAL_MS
+    earlier.date === later.date &&
+    earlier.message.senderId === later.message.senderId &&
+    Date.parse(later.message.sentAt) - Date.parse(earlier.message.sentAt) < GROUP_INTERVAL_MS
   );
 }
 
-/** `messages` are oldest first. Days follow the viewer's time zone. */
+/** `messages` are oldest first. */
 export function createMessageRows(
   messages: readonly Message[],
-  ownSide: ConversationSide,
+  { ownSide, timeZone }: { ownSide: ConversationSide; timeZone: string },
 ): MessageRow[] {
   const lastOwnMessage = messages.filter((message) => getSenderSide(message) === ownSide).at(-1);
-  return messages.map((message, index) => {
-    const previousMessage = messages[index - 1];
-    return {
-      message,
-      isOwnSide: getSenderSide(message) === ownSide,
-      isFirstOfDay: !previousMessage || !isSameDay(previousMessage.sentAt, message.sentAt),
-      isFirstOfGroup: !isSameGroup(previousMessage, message),
-      isLastOfGroup: !isSameGroup(message, messages[index + 1]),
-      hasReceipt: message === lastOwnMessage,
-    };
-  });
+  const datedMessages = messages.map((message) => ({
+    message,
+    date: getDateInTimeZone(new Date(message.sentAt), timeZone),
+  }));
+  return datedMessages.map((current, index) => ({
+    ...current,
+    isOwnSide: getSenderSide(current.message) === ownSide,
+    isFirstOfDay: datedMessages[index - 1]?.date !== current.date,
+    isFirstOfGroup: !isSameGroup(datedMessages[index - 1], current),
+    isLastOfGroup: !isSameGroup(current, datedMessages[index + 1]),
+    hasReceipt: current.message === lastOwnMessage,
+  }));
 }
