@@ -1,0 +1,63 @@
+import { Box, Button } from '@mantine/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { IoAlertCircle, IoCloudOffline } from 'react-icons/io5';
+
+import { describeError } from '../api/describe-error';
+import { Callout } from './callout';
+import { EmptyState } from './empty-state';
+import { LoadingState } from './loading-state';
+
+interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+    data: Data | undefined;
+    refetch: () => Promise<unknown>;
+  };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's loading, offline and error states. A failed refetch keeps the data mounted. */
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+  const retryButton = (
+    <Button variant="default" loading={query.isFetching} onClick={() => void query.refetch()}>
+      Retry
+    </Button>
+  );
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        {query.error && (
+          <Box my="xs">
+            <Callout tone="warning" action={retryButton}>
+              This may be out of date. {describeError(query.error).message}
+            </Callout>
+          </Box>
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState icon={IoCloudOffline} tone="neutral" title="Waiting for a connection">
+        This will load as soon as you’re back online.
+      </EmptyState>
+    );
+  }
+  if (query.error) {
+    return (
+      <div role="alert">
+        <EmptyState
+          icon={IoAlertCircle}
+          tone="danger"
+          title="This didn’t load"
+          action={retryButton}
+        >
+          {describeError(query.error).message}
+        </EmptyState>
+      </div>
+    );
+  }
+  return <LoadingState />;
+}

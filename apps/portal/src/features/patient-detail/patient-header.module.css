@@ -1,0 +1,24 @@
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 0.5rem;
+  padding-inline: var(--page-margin);
+  border-bottom: var(--divider);
+  background: var(--color-surface);
+}
+
+.identity {
+  display: flex;
+  flex: 1 1 22rem;
+  align-items: center;
+  gap: 0.75rem;
+  padding-block: 0.5625rem 0.625rem;
+  overflow-wrap: anywhere;
+}
+
+@media print {
+  .header {
+    display: none;
+  }
+}

@@ -1,0 +1,7 @@
+import type { Patient } from '@sorrel/contracts';
+import { useOutletContext } from 'react-router';
+
+/** The patient whose tab is open. */
+export function usePatient(): Patient {
+  return useOutletContext<Patient>();
+}

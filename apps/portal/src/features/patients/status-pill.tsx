@@ -1,0 +1,21 @@
+import type { PatientStatus } from '@sorrel/contracts';
+import type { ReactNode } from 'react';
+
+import { Pill } from '../../components/pill';
+import type { Tone } from '../../theme/tones';
+
+export const STATUS_LABELS: Record<PatientStatus, string> = {
+  active: 'Active',
+  invited: 'Invited',
+  inactive: 'Inactive',
+};
+
+const STATUS_TONES: Record<PatientStatus, Tone> = {
+  active: 'food',
+  invited: 'sleep',
+  inactive: 'neutral',
+};
+
+export function StatusPill({ status }: { status: PatientStatus }): ReactNode {
+  return <Pill tone={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Pill>;
+}

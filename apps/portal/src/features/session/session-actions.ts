@@ -1,0 +1,64 @@
+import type { StaffSession } from '@sorrel/contracts';
+import { flushSync } from 'react-dom';
+
+import { hasErrorReason } from '../../api/describe-error';
+import { staffApi } from '../../api/staff-api';
+import { flushUnsavedWork } from './before-sign-out';
+import { getRemainingIdleMs, resetIdleTimer } from './idle-timer';
+import { suspendSession, useSessionStore } from './session-store';
+
+// Tabs share one cookie, so each follows the others' sign-ins (a session) and sign-outs (null).
+const sessionChannel = new BroadcastChannel('sorrel.session');
+sessionChannel.onmessage = ({ data: session }: MessageEvent<StaffSession | null>) => {
+  if (session) applySession(session);
+  else suspendSession('signed_out');
+};
+
+/** Loads a new document, which erases every patient record and draft from memory. */
+function resetPortal(): void {
+  // Suspending first removes the editors' beforeunload listeners.
+  flushSync(() => suspendSession('signed_out'));
+  window.location.replace('/');
+}
+
+function applySession(session: StaffSession): void {
+  const previousStaff = useSessionStore.getState().session?.staff;
+  if (previousStaff && previousStaff.id !== session.staff.id) resetPortal();
+  else useSessionStore.setState({ session, suspensionReason: null });
+}
+
+function ignoreExpiredSession(error: unknown): void {
+  if (!hasErrorReason(error, 'session_expired')) throw error;
+}
+
+export async function refreshSession(): Promise<void> {
+  await staffApi.getSession().then(applySession, ignoreExpiredSession);
+}
+
+async function deleteServerSession(): Promise<void> {
+  await staffApi.signOut().catch(ignoreExpiredSession);
+}
+
+/** Runs on page load. The idle timeout also applies while no tab is open. */
+export async function restoreSession(): Promise<void> {
+  if (getRemainingIdleMs() > 0) await refreshSession();
+  else await deleteServerSession();
+}
+
+export function startSession(session: StaffSession): void {
+  resetIdleTimer();
+  sessionChannel.postMessage(session);
+  applySession(session);
+}
+
+export async function signOut(): Promise<void> {
+  await deleteServerSession();
+  sessionChannel.postMessage(null);
+  resetPortal();
+}
+
+export async function signOutWhenIdle(): Promise<void> {
+  await flushUnsavedWork();
+  suspendSession('idle');
+  await deleteServerSession();
+}

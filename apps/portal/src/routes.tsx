@@ -1,0 +1,44 @@
+import { replace, type RouteObject } from 'react-router';
+
+import { LoadingState } from './components/loading-state';
+import { restoreSession } from './features/session/session-actions';
+import { SessionGate } from './features/session/session-gate';
+import { AdminGuard } from './layout/admin-guard';
+import { AppLayout } from './layout/app-layout';
+import { ErrorPage } from './layout/error-page';
+import { NotFoundPage } from './layout/not-found-page';
+
+const patientTabRoutes: RouteObject[] = [{ index: true, loader: () => replace('plan') }];
+
+const adminRoutes: RouteObject[] = [];
+
+const pageRoutes: RouteObject[] = [
+  { index: true, loader: () => replace('/patients') },
+  {
+    path: 'patients/:patientId',
+    lazy: {
+      Component: async () =>
+        (await import('./features/patient-detail/patient-layout')).PatientLayout,
+    },
+    children: patientTabRoutes,
+  },
+  { Component: AdminGuard, children: adminRoutes },
+  { path: '*', Component: NotFoundPage },
+];
+
+export const routes: RouteObject[] = [
+  {
+    path: '/',
+    loader: restoreSession,
+    shouldRevalidate: () => false,
+    element: (
+      <SessionGate>
+        <AppLayout />
+      </SessionGate>
+    ),
+    HydrateFallback: LoadingState,
+    ErrorBoundary: ErrorPage,
+    // The inner boundary keeps the header on screen when a page fails.
+    children: [{ ErrorBoundary: ErrorPage, children: pageRoutes }],
+  },
+];
