@@ -1,4 +1,9 @@
-import axios, { isAxiosError, type AxiosRequestConfig, type Method } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type Method,
+} from 'axios';
 import type * as z from 'zod';
 
 import { ApiError, convertAxiosError } from './api-error';
@@ -17,6 +22,8 @@ export interface HttpClientOptions {
   onSessionError?: (error: ApiError) => void;
   headers?: Record<string, string>;
   timeoutMs?: number;
+  /** Performs the requests. The default is the platform's adapter. */
+  adapter?: AxiosAdapter;
 }
 
 /** Every method rejects with an `ApiError`. */
@@ -48,6 +55,7 @@ function parseResponse<Result>(url: string, schema: z.ZodType<Result>, body: unk
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   const instance = axios.create({
     baseURL: `${options.baseUrl}/v1`,
+    adapter: options.adapter,
     headers: options.headers,
     timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
   });

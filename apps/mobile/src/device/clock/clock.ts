@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow: () => Date;
+  /** The device's current IANA time zone. */
+  getTimeZone: () => string;
+}

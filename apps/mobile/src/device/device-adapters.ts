@@ -1,0 +1,14 @@
+import type { CacheStorage } from './cache-storage/cache-storage';
+import type { Clock } from './clock/clock';
+import type { Network } from './network/network';
+import type { SecureStorage } from './secure-storage/secure-storage';
+
+/** Everything that the app takes from the device. The entry point passes it to `createApp`. */
+export interface DeviceAdapters {
+  /** The server's origin, without `/v1`. */
+  apiUrl: string;
+  cacheStorage: CacheStorage;
+  clock: Clock;
+  network: Network;
+  secureStorage: SecureStorage;
+}

@@ -1,0 +1,52 @@
+import type { PlanItem, PlanUpdate, Targets } from '@sorrel/contracts';
+import {
+  diffPlanItems,
+  diffTargets,
+  replacePlanItemsFrom,
+  sortPlanItems,
+  type TargetChange,
+} from '@sorrel/domain';
+
+import type { Cache, PlanSummary } from './cache';
+import { replaceRecords } from './replace-records';
+
+type PlanTargets = Pick<PlanSummary, 'targetPeriods' | 'previousTargets'>;
+
+function getLatestTargets(plan: PlanTargets): Targets | null {
+  return plan.targetPeriods.at(-1)?.targets ?? null;
+}
+
+export function getTargetChanges(plan: PlanTargets): TargetChange[] {
+  const targets = getLatestTargets(plan);
+  return plan.previousTargets && targets ? diffTargets(plan.previousTargets, targets) : [];
+}
+
+/** Returns the items as they were before `planChanges`. */
+function revertPlanChanges({ planItems, planChanges }: Cache): readonly PlanItem[] {
+  const changedIds = new Set(planChanges.map((change) => change.item.id));
+  const unchangedItems = planItems.filter((item) => !changedIds.has(item.id));
+  const previousItems = planChanges
+    .filter((change) => change.type !== 'added')
+    .map((change) => (change.type === 'changed' ? change.previousItem : change.item));
+  return replaceRecords(unchangedItems, previousItems);
+}
+
+/** Replaces the plan and records how it differs from the version that she last saw. */
+export function applyPlanUpdate(cache: Cache, update: PlanUpdate): Cache {
+  const { items, fromDate, ...summary } = update;
+  const planItems = sortPlanItems(replacePlanItemsFrom(cache.planItems, items, fromDate));
+
+  if (!cache.plan) {
+    // The device has nothing to compare with, so only the note of her first version is announced.
+    const isSeen = !(summary.version === 1 && summary.note);
+    return { ...cache, planItems, plan: { ...summary, previousTargets: null, isSeen } };
+  }
+  if (cache.plan.version === summary.version) return { ...cache, planItems };
+
+  const seenItems = cache.plan.isSeen ? cache.planItems : revertPlanChanges(cache);
+  const seenTargets = cache.plan.isSeen ? getLatestTargets(cache.plan) : cache.plan.previousTargets;
+  const planChanges = diffPlanItems(seenItems, planItems);
+  const plan = { ...summary, previousTargets: seenTargets };
+  const isSeen = planChanges.length === 0 && getTargetChanges(plan).length === 0 && !plan.note;
+  return { ...cache, planItems, planChanges, plan: { ...plan, isSeen } };
+}

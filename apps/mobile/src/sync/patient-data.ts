@@ -1,0 +1,58 @@
+import type { PatientApi } from '@sorrel/client';
+import type { Profile } from '@sorrel/contracts';
+
+import type { DeviceAdapters } from '../device/device-adapters';
+import { createEmptyCache } from './cache';
+import { readCache } from './cache-rows';
+import { createCacheWriter } from './cache-writer';
+import { ignoreError } from './ignore-error';
+import { createPatientActions, type PatientActions } from './patient-actions';
+import { createPatientStorage, type StorageSection } from './patient-storage';
+import { createPatientStore, type PatientStore } from './patient-store';
+import { loadPersistedValues, type PersistedValues } from './persisted-values';
+import { readQueuedWrites } from './queued-write';
+import { createWriteQueue } from './write-queue';
+
+/** One patient's data on this device, for the duration of one session. */
+export interface PatientData {
+  store: PatientStore;
+  actions: PatientActions;
+  values: PersistedValues;
+  /** Stops syncing and writing, then erases `erasedSections` from storage. */
+  close: (erasedSections: readonly StorageSection[]) => Promise<void>;
+}
+
+/** Loads the stored data without a request. An unreadable cache starts empty, with `profile`. */
+export async function openPatientData(
+  { cacheStorage, clock }: DeviceAdapters,
+  api: PatientApi,
+  profile: Profile,
+): Promise<PatientData> {
+  const storage = createPatientStorage(cacheStorage, profile.id);
+  const [storedCache, writes, values] = await Promise.all([
+    ignoreError(readCache(storage)),
+    ignoreError(readQueuedWrites(storage)),
+    loadPersistedValues(storage),
+  ]);
+
+  const store = createPatientStore(storedCache ?? createEmptyCache(profile), writes ?? []);
+  const abortController = new AbortController();
+  const actions = createPatientActions({
+    api,
+    clock,
+    store,
+    cacheWriter: createCacheWriter(store, storage, storedCache),
+    queue: createWriteQueue(store, storage),
+    signal: abortController.signal,
+  });
+
+  return {
+    store,
+    actions,
+    values,
+    close: (erasedSections) => {
+      abortController.abort();
+      return storage.close(erasedSections);
+    },
+  };
+}
