@@ -1,1 +1,4 @@
-export {};
+export * from './health-entries';
+export * from './health-reader';
+export * from './import-batches';
+export * from './sync-range';
