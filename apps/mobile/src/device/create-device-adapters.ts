@@ -1,7 +1,12 @@
+import { Platform } from 'react-native';
+
 import { getApiUrl } from './api-url';
+import { nativeBiometrics } from './biometrics/native-biometrics';
 import { createNativeCacheStorage } from './cache-storage/native-cache-storage';
 import { createNativeClock } from './clock/native-clock';
 import type { DeviceAdapters } from './device-adapters';
+import { healthConnectStore } from './health-store/health-connect-store';
+import { healthKitStore } from './health-store/healthkit-store';
 import { createNativeNetwork } from './network/native-network';
 import { createNativeSecureStorage } from './secure-storage/native-secure-storage';
 
@@ -10,8 +15,10 @@ export function createDeviceAdapters(): DeviceAdapters {
   const secureStorage = createNativeSecureStorage();
   return {
     apiUrl,
+    biometrics: nativeBiometrics,
     cacheStorage: createNativeCacheStorage(secureStorage),
     clock: createNativeClock(),
+    healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     network: createNativeNetwork(apiUrl),
     secureStorage,
   };

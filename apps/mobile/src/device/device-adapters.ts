@@ -1,5 +1,7 @@
+import type { Biometrics } from './biometrics/biometrics';
 import type { CacheStorage } from './cache-storage/cache-storage';
 import type { Clock } from './clock/clock';
+import type { HealthStore } from './health-store/health-store';
 import type { Network } from './network/network';
 import type { SecureStorage } from './secure-storage/secure-storage';
 
@@ -7,8 +9,10 @@ import type { SecureStorage } from './secure-storage/secure-storage';
 export interface DeviceAdapters {
   /** The server's origin, without `/v1`. */
   apiUrl: string;
+  biometrics: Biometrics;
   cacheStorage: CacheStorage;
   clock: Clock;
+  healthStore: HealthStore;
   network: Network;
   secureStorage: SecureStorage;
 }
