@@ -10,10 +10,30 @@ import { NotFoundPage } from './layout/not-found-page';
 
 const patientTabRoutes: RouteObject[] = [{ index: true, loader: () => replace('plan') }];
 
-const adminRoutes: RouteObject[] = [];
+const adminRoutes: RouteObject[] = [
+  {
+    path: 'staff',
+    lazy: { Component: async () => (await import('./features/staff/staff-page')).StaffPage },
+  },
+  {
+    path: 'audit',
+    lazy: { Component: async () => (await import('./features/audit/audit-page')).AuditPage },
+  },
+];
 
 const pageRoutes: RouteObject[] = [
   { index: true, loader: () => replace('/patients') },
+  {
+    path: 'account',
+    lazy: { Component: async () => (await import('./features/account/account-page')).AccountPage },
+  },
+  {
+    path: 'patients',
+    lazy: {
+      Component: async () =>
+        (await import('./features/patients/patient-list-page')).PatientListPage,
+    },
+  },
   {
     path: 'patients/:patientId',
     lazy: {

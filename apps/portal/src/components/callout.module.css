@@ -17,3 +17,9 @@
 .message {
   color: var(--color-text-primary);
 }
+
+@media print {
+  .callout:has(button) {
+    display: none;
+  }
+}

@@ -3,6 +3,8 @@ import { LIMITS } from '@sorrel/contracts';
 import type { ReactNode } from 'react';
 import { IoSearch } from 'react-icons/io5';
 
+export const SEARCH_DEBOUNCE_MS = 250;
+
 interface SearchInputProps extends Omit<TextInputProps, 'onChange'> {
   /** The accessible name and the placeholder. */
   label: string;

@@ -7,6 +7,7 @@ import { hasErrorReason } from '../../api/describe-error';
 import { usePatientQuery } from '../../api/patients';
 import { QueryState } from '../../components/query-state';
 import { NotFoundPage } from '../../layout/not-found-page';
+import { InvitationNotice } from './invitation-notice';
 import { PatientHeader } from './patient-header';
 
 function PatientDetail({ patientId }: { patientId: string }): ReactNode {
@@ -25,6 +26,7 @@ function PatientDetail({ patientId }: { patientId: string }): ReactNode {
         <>
           <PatientHeader patient={patient} />
           <Stack flex={1} gap="sm" p="var(--page-margin)" pt={14}>
+            <InvitationNotice patient={patient} />
             <Outlet context={patient} />
           </Stack>
         </>

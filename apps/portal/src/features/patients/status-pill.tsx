@@ -3,12 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Pill } from '../../components/pill';
 import type { Tone } from '../../theme/tones';
-
-export const STATUS_LABELS: Record<PatientStatus, string> = {
-  active: 'Active',
-  invited: 'Invited',
-  inactive: 'Inactive',
-};
+import { STATUS_LABELS } from './patient-statuses';
 
 const STATUS_TONES: Record<PatientStatus, Tone> = {
   active: 'food',

@@ -1,4 +1,4 @@
-import type { StaffSession } from '@sorrel/contracts';
+import type { Staff, StaffSession } from '@sorrel/contracts';
 import { create } from 'zustand';
 
 export type SuspensionReason = 'expired' | 'idle' | 'signed_out';
@@ -18,4 +18,10 @@ export const useSessionStore = create<SessionState>(() => ({
 export function suspendSession(reason: SuspensionReason): void {
   const { session, suspensionReason } = useSessionStore.getState();
   if (session && !suspensionReason) useSessionStore.setState({ suspensionReason: reason });
+}
+
+/** Applies an admin's edit of their own account. */
+export function updateSessionStaff(staff: Staff): void {
+  const { session } = useSessionStore.getState();
+  if (session?.staff.id === staff.id) useSessionStore.setState({ session: { ...session, staff } });
 }

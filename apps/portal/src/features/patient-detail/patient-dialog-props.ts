@@ -1,0 +1,6 @@
+import type { Patient } from '@sorrel/contracts';
+
+export interface PatientDialogProps {
+  patient: Patient;
+  onClose: () => void;
+}
