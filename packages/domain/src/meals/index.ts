@@ -1,1 +1,4 @@
-export {};
+export * from './clean-recipe-markdown';
+export * from './meal-status';
+export * from './plan-entries';
+export * from './shopping-list';
