@@ -1,13 +1,20 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-// React and the router rarely change, so their chunk stays cached across releases.
-const frameworkChunk = {
-  name: 'react',
-  test: /node_modules[\\/](react|react-dom|react-router)[\\/]/,
-};
-
 export default defineConfig({
   plugins: [react()],
-  build: { rolldownOptions: { output: { codeSplitting: { groups: [frameworkChunk] } } } },
+  build: {
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          groups: [
+            // React and the router rarely change, so their chunk stays cached across releases.
+            { name: 'react', test: /node_modules[\\/](react|react-dom|react-router)[\\/]/ },
+            // The entry's other modules compress better as one chunk than as a dozen.
+            { name: 'shell', tags: ['$initial'] },
+          ],
+        },
+      },
+    },
+  },
 });

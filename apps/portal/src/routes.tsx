@@ -4,7 +4,6 @@ import { LoadingState } from './components/loading-state';
 import { restoreSession } from './features/session/session-actions';
 import { SessionGate } from './features/session/session-gate';
 import { AdminGuard } from './layout/admin-guard';
-import { AppLayout } from './layout/app-layout';
 import { ErrorPage } from './layout/error-page';
 import { NotFoundPage } from './layout/not-found-page';
 
@@ -51,11 +50,7 @@ export const routes: RouteObject[] = [
     path: '/',
     loader: restoreSession,
     shouldRevalidate: () => false,
-    element: (
-      <SessionGate>
-        <AppLayout />
-      </SessionGate>
-    ),
+    Component: SessionGate,
     HydrateFallback: LoadingState,
     ErrorBoundary: ErrorPage,
     // The inner boundary keeps the header on screen when a page fails.
