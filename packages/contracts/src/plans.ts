@@ -72,6 +72,8 @@ export const publishInputSchema = revisionInputSchema.extend({
 });
 export type PublishInput = z.infer<typeof publishInputSchema>;
 
+export const versionParamSchema = z.coerce.number().pipe(z.int32().min(1));
+
 export const planVersionSchema = z.object({
   version: z.int(),
   effectiveFrom: calendarDateSchema,

@@ -45,6 +45,7 @@ export const patientBaseSchema = z.object({
   /** Messages that the caller's side has not read. */
   unreadMessageCount: z.int(),
 });
+export type PatientBase = z.infer<typeof patientBaseSchema>;
 
 export const profileSchema = patientBaseSchema.extend({
   clinicName: z.string(),

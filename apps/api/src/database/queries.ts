@@ -1,0 +1,21 @@
+import { ilike, sql, type Column, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+/** For statements that always return a row, such as an insert. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}
+
+/** Matches `text` literally and in any letter case, with any run of spaces as one. */
+export function containsText(column: Column, text: string): SQL {
+  return ilike(column, `%${text.replace(/[\\%_]/g, '\\$&').replace(/\s+/g, ' ')}%`);
+}
+
+/** The `set` clause of an upsert that overwrites `fields` with the inserted values. */
+export function createUpsertSet(fields: readonly string[]): Record<string, SQL> {
+  return Object.fromEntries(
+    fields.map((field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
+  );
+}
