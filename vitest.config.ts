@@ -9,6 +9,15 @@ export default defineConfig({
           include: ['packages/*/src/**/*.test.ts', 'apps/{api,portal}/src/**/*.test.ts'],
         },
       },
+      {
+        test: {
+          name: 'api',
+          include: ['tests/api/**/*.test.ts'],
+          globalSetup: 'tests/api/support/global-setup.ts',
+          testTimeout: 120_000,
+          hookTimeout: 60_000,
+        },
+      },
     ],
   },
 });
