@@ -12,7 +12,7 @@ const REASON_MESSAGES: Partial<Record<ApiErrorReason, string>> = {
   email_in_use: 'This email address is already in use.',
   last_admin: 'The clinic needs at least one admin. Make someone else an admin first.',
   payload_too_large: 'This is too large to save.',
-  rate_limited: 'Too many attempts. Wait a minute and try again.',
+  rate_limited: 'Too many attempts. Try again later.',
   unavailable: 'Sorrel is unavailable right now. Try again in a moment.',
   network_error: 'Can’t reach Sorrel. Check your connection and try again.',
   timeout: 'Sorrel took too long to answer. Try again.',

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from './accessibility';
+export * from './dialogs';
+export * from './fixtures';
+export * from './session';
