@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { RADIUS, SIZE, SPACING, useTheme, type Tone } from '../theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+  tone?: Tone;
+  /** The unselected fill: `surface` on the screen's background, `surfaceMuted` on a card. */
+  fill?: 'surface' | 'surfaceMuted';
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'radio',
+  icon,
+  tone = 'accent',
+  fill = 'surfaceMuted',
+  accessibilityLabel = label,
+  style,
+}: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, { backgroundColor: colors[isSelected ? 'accent' : fill] }, style]}
+    >
+      {icon && <Icon name={icon} size={19} color={isSelected ? 'onAccent' : tone} />}
+      <Text
+        variant="label"
+        weight="semibold"
+        color={isSelected ? 'onAccent' : 'textPrimary'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+  label: { flexShrink: 1 },
+});

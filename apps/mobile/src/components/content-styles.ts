@@ -1,0 +1,19 @@
+import type { ViewStyle } from 'react-native';
+
+import { SIZE, SPACING, useLayout } from '../theme';
+
+/** A centered column with the screen's margins. */
+export function useColumnStyle(): ViewStyle {
+  const { margin } = useLayout();
+  return {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.column + 2 * margin,
+    paddingHorizontal: margin,
+  };
+}
+
+/** The `contentContainerStyle` of a tab's list, whose end clears the floating controls. */
+export function useTabListStyle(): ViewStyle {
+  return { ...useColumnStyle(), gap: SPACING.md, paddingBottom: SIZE.listEndPadding };
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACING, type Tone } from '../theme';
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  /** A line above the title, in the row's tone. */
+  overline?: string;
+  subtitle?: string;
+  icon?: IconName | ReactElement;
+  tone?: Tone;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  overline,
+  subtitle,
+  icon,
+  tone = 'accent',
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        {overline ? (
+          <Text variant="label" weight="semibold" color={tone}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text weight="semibold">{title}</Text>
+        {subtitle ? (
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: SIZE.control,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, which i18next needs to select plural forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,2 @@
+export * from './describe-error';
+export * from './i18n';

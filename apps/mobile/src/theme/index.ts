@@ -1,0 +1,5 @@
+export { RING_START_COLORS, type ColorName, type Colors, type Tone } from './colors';
+export * from './dimensions';
+export * from './typography';
+export * from './use-layout';
+export * from './use-theme';

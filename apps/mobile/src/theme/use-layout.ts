@@ -1,0 +1,35 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZE, SPACING } from './dimensions';
+
+// The height condition excludes phones in landscape.
+const TABLET_MIN_SIZE = { width: 700, height: 500 };
+
+interface Layout {
+  /** True when the window has room for a list and its details side by side. */
+  isTablet: boolean;
+  /** The horizontal screen margin. */
+  margin: number;
+  /** The width of the list pane with its margins. On a phone, the window's width. */
+  listPaneWidth: number;
+  /** The distance from the window's bottom edge that clears the system's navigation area. */
+  bottomInset: number;
+  /** The distance from the window's bottom edge to the top of the tab bar. */
+  tabBarInset: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isTablet = width >= TABLET_MIN_SIZE.width && height >= TABLET_MIN_SIZE.height;
+  const fullPaneWidth = SIZE.tabletList + 2 * SPACING.xl;
+  const bottomInset = Math.max(insets.bottom, SPACING.md);
+  return {
+    isTablet,
+    margin: isTablet && width / 2 >= SIZE.tabletList ? SPACING.xl : SPACING.lg,
+    listPaneWidth: isTablet ? Math.min(fullPaneWidth, Math.round(width / 2)) : width,
+    bottomInset,
+    tabBarInset: bottomInset + SIZE.tabBar,
+  };
+}
