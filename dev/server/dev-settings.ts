@@ -4,6 +4,7 @@ import { loadEnvironment } from './environment';
 import { SetupError } from './setup-error';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
+export const OPENAPI_PATH = '/openapi';
 
 const environmentSchema = z.object({
   DEV_PORT: z.coerce.number().int().min(1_024).max(65_531).default(3_000),
