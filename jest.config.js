@@ -1,0 +1,29 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
+function createProject(platform, { watchPlugins, ...preset }) {
+  const [transformer, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/apps/mobile/src', '<rootDir>/tests/mobile'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/tests/mobile/support/test-environment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/mobile/support/native-mocks.ts'],
+    // Jest has no working XMLHttpRequest, so requests go through Node's HTTP client.
+    moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': 'axios/dist/node/axios.cjs' },
+    transform: {
+      ...preset.transform,
+      [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
+    },
+  };
+}
+
+export default {
+  projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  testTimeout: 120_000,
+};

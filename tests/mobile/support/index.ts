@@ -1,0 +1,3 @@
+export * from './app-state';
+export * from './launch-app';
+export * from './server';

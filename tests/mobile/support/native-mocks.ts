@@ -1,0 +1,22 @@
+// What jest-expo leaves out of a phone. Libraries behind an adapter are not mocked here.
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+
+// require.context exists only in Metro.
+jest.mock('../../../apps/mobile/src/route-context', () => jest.requireActual('./route-context'), {
+  virtual: true,
+});
+
+globalThis.WebSocket = globalThis.NodeWebSocket;

@@ -1,0 +1,17 @@
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { tsImport } from 'tsx/esm/api';
+import { WebSocket } from 'ws';
+
+let testServerModule;
+
+/** Provides the Node code that cannot load inside the React Native sandbox. */
+export default class TestEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.NodeWebSocket = WebSocket;
+    this.global.startTestServer = async (environment) => {
+      testServerModule ??= await tsImport('../../support/test-server.ts', import.meta.url);
+      return testServerModule.startTestServer(environment);
+    };
+  }
+}
