@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../../apps/mobile/src/device/device-adap
 import { createFakeBiometrics, type FakeBiometrics } from './fake-biometrics';
 import { createFakeCacheStorage, type FakeCacheStorage } from './fake-cache-storage';
 import { createFakeClock, type FakeClock } from './fake-clock';
+import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeHealthStore, type FakeHealthStore } from './fake-health-store';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
 import { createFakeSecureStorage, type FakeSecureStorage } from './fake-secure-storage';
@@ -22,6 +23,7 @@ export function createFakeAdapters({ apiUrl }: { apiUrl: string }): FakeAdapters
     biometrics: createFakeBiometrics(),
     cacheStorage: createFakeCacheStorage(),
     clock,
+    DateTimePicker: FakeDateTimePicker,
     healthStore: createFakeHealthStore(clock),
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(),

@@ -4,6 +4,7 @@ import { getApiUrl } from './api-url';
 import { nativeBiometrics } from './biometrics/native-biometrics';
 import { createNativeCacheStorage } from './cache-storage/native-cache-storage';
 import { createNativeClock } from './clock/native-clock';
+import { NativeDateTimePicker } from './date-time-picker/native-date-time-picker';
 import type { DeviceAdapters } from './device-adapters';
 import { healthConnectStore } from './health-store/health-connect-store';
 import { healthKitStore } from './health-store/healthkit-store';
@@ -18,6 +19,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     biometrics: nativeBiometrics,
     cacheStorage: createNativeCacheStorage(secureStorage),
     clock: createNativeClock(),
+    DateTimePicker: NativeDateTimePicker,
     healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     network: createNativeNetwork(apiUrl),
     secureStorage,

@@ -1,6 +1,7 @@
 import type { Biometrics } from './biometrics/biometrics';
 import type { CacheStorage } from './cache-storage/cache-storage';
 import type { Clock } from './clock/clock';
+import type { DateTimePicker } from './date-time-picker/date-time-picker';
 import type { HealthStore } from './health-store/health-store';
 import type { Network } from './network/network';
 import type { SecureStorage } from './secure-storage/secure-storage';
@@ -12,6 +13,7 @@ export interface DeviceAdapters {
   biometrics: Biometrics;
   cacheStorage: CacheStorage;
   clock: Clock;
+  DateTimePicker: DateTimePicker;
   healthStore: HealthStore;
   network: Network;
   secureStorage: SecureStorage;
