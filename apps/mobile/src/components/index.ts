@@ -1,4 +1,5 @@
 export { Avatar } from './avatar';
+export { BrandLogo } from './brand-logo';
 export { BrandMark } from './brand-mark';
 export { Button } from './button';
 export { Callout } from './callout';
@@ -10,6 +11,7 @@ export { useColumnStyle, useTabListStyle } from './content-styles';
 export { DetailScreen } from './detail-screen';
 export { Divider } from './divider';
 export { Field } from './field';
+export { GradientBackground } from './gradient-background';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';

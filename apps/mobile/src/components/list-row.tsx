@@ -14,6 +14,8 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: IconName | ReactElement;
   tone?: Tone;
+  /** For a subtitle of several lines. */
+  isIconAtTop?: boolean;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -25,12 +27,17 @@ export function ListRow({
   subtitle,
   icon,
   tone = 'accent',
+  isIconAtTop = false,
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && (
+        <View style={isIconAtTop && styles.topIcon}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
       <View style={styles.text}>
         {overline ? (
           <Text variant="label" weight="semibold" color={tone}>
@@ -63,5 +70,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.control,
     paddingVertical: SPACING.md,
   },
+  topIcon: { alignSelf: 'flex-start', marginTop: 2 },
   text: { flex: 1 },
 });

@@ -1,0 +1,1 @@
+export { AcceptDisclaimerScreen as default } from '../../src/features/disclaimer/accept-disclaimer-screen';

@@ -1,0 +1,1 @@
+export { PatientLayout as default } from '../../src/navigation/patient-layout';
