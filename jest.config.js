@@ -16,6 +16,10 @@ function createProject(platform, { watchPlugins, ...preset }) {
     setupFilesAfterEnv: ['<rootDir>/tests/mobile/support/native-mocks.ts'],
     // Jest has no working XMLHttpRequest, so requests go through Node's HTTP client.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': 'axios/dist/node/axios.cjs' },
+    // @formatjs ships only ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@formatjs|'),
+    ),
     transform: {
       ...preset.transform,
       [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],

@@ -12,7 +12,7 @@ export default defineConfig({
       {
         test: {
           name: 'api',
-          include: ['tests/api/**/*.test.ts'],
+          include: ['tests/{api,sync}/**/*.test.ts'],
           globalSetup: 'tests/api/support/global-setup.ts',
           testTimeout: 120_000,
           hookTimeout: 60_000,

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@sorrel/contracts';
+import type { CalendarDate, Profile } from '@sorrel/contracts';
 import { countDaysBetween, getDateInTimeZone, getHistoryStart } from '@sorrel/domain';
 
 import { applyChanges } from './apply-changes';
@@ -13,6 +13,14 @@ function getCursor(cache: Cache, historyStart: CalendarDate): string | undefined
   return hasMissingHistory ? undefined : cache.cursor;
 }
 
+/** A field that changed on the device during a request may be newer than the response's. */
+function getChangedFields(previousProfile: Profile, profile: Profile): Partial<Profile> {
+  const previousValues = new Map(Object.entries(previousProfile));
+  return Object.fromEntries(
+    Object.entries(profile).filter(([field, value]) => value !== previousValues.get(field)),
+  );
+}
+
 /** Applies the change feed page by page, until the cache is current. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { api, clock, store, cacheWriter, signal } = context;
@@ -23,9 +31,11 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     const cursor = getCursor(cacheAtRequest, historyStart);
     const response = await api.getChanges({ cursor });
 
-    // A profile that she changed during the request may be newer than the response's.
-    const { profile } = store.getState().cache;
-    const changes = profile === cacheAtRequest.profile ? response : { ...response, profile };
+    const profile = {
+      ...response.profile,
+      ...getChangedFields(cacheAtRequest.profile, store.getState().cache.profile),
+    };
+    const changes = { ...response, profile };
 
     if (cursor === undefined || changes.isReset) {
       await cacheWriter.replaceCache(

@@ -42,10 +42,7 @@ export function createNativeCacheStorage(secureStorage: SecureStorage): CacheSto
       const sealedData = await aesEncryptAsync(plaintext, await getEncryptionKey());
       await AsyncStorage.setItem(key, await sealedData.combined('base64'));
     },
-    removeItems: async (keys) => {
-      // multiRemove throws for an empty list.
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-    },
+    removeItems: (keys) => AsyncStorage.multiRemove(keys),
     listKeys: () => AsyncStorage.getAllKeys(),
   };
 }
