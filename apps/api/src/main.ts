@@ -16,7 +16,7 @@ async function startServer(): Promise<void> {
 
   const logger = pino();
   const database = createDatabase(config.DATABASE_URL, logger);
-  const pushSender = createPushSender(config.PUSH_GATEWAY_URL, database, logger);
+  const pushSender = createPushSender(config, database, logger);
   const app = await createApp({ config, database, pushSender, clock: systemClock, logger });
   app.use(createPortalMiddleware(PORTAL_DIRECTORY));
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });

@@ -58,4 +58,6 @@ export const LIMITS = {
   socketFrameBytes: 16 * 1024,
   photoBytes: 10 * MEGABYTE,
   photoPixelCount: 50_000_000,
+  /** A photo is scaled down until its longer edge has this length. */
+  photoEdgePixelCount: 2_560,
 } as const;

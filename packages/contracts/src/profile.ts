@@ -28,6 +28,9 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, string> = {
   comment: 'New comment from your care team',
 };
 
+/** The Android channel that the app creates and the server names in each push. */
+export const NOTIFICATION_CHANNEL_ID = 'care-team';
+
 const notificationSettingsSchema = z.record(notificationTypeSchema, z.boolean());
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 

@@ -24,6 +24,7 @@ const configSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  IOS_BUNDLE_ID: z.string().optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

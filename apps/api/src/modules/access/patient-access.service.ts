@@ -17,7 +17,7 @@ function createPatientFilter(staff: Staff, patientId: string): SQL | undefined {
 }
 
 // An inaccessible patient is indistinguishable from one that does not exist.
-function createNotFoundException(patientId: string): ApiException {
+export function createPatientNotFoundException(patientId: string): ApiException {
   return new ApiException('not_found', `No patient has id ${patientId}`);
 }
 
@@ -31,7 +31,7 @@ export class PatientAccessService {
       .select()
       .from(patients)
       .where(createPatientFilter(staff, patientId));
-    if (!patient) throw createNotFoundException(patientId);
+    if (!patient) throw createPatientNotFoundException(patientId);
     await this.database.insert(auditEvents).values({ staffId: staff.id, patientId, action });
     return patient;
   }
@@ -49,7 +49,7 @@ export class PatientAccessService {
         .from(patients)
         .where(createPatientFilter(staff, patientId))
         .for('no key update');
-      if (!patient) throw createNotFoundException(patientId);
+      if (!patient) throw createPatientNotFoundException(patientId);
       await transaction.insert(auditEvents).values({ staffId: staff.id, patientId, action });
       return runQueries(transaction, patient);
     });

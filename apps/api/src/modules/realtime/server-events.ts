@@ -1,15 +1,22 @@
+import type { ReadReceipt } from '@sorrel/contracts';
 import { sql } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../database/database';
 
 export const EVENT_CHANNEL = 'sorrel_events';
 
-/** Events carry ids only, because NOTIFY rejects a payload of 8,000 bytes. */
-export type ServerEvent =
+export type PatientEvent =
   /** Staff changed data that the patient's devices pull. */
   | { type: 'patient.changed'; patientId: string }
   /** The patient changed a record that staff may have open. */
   | { type: 'record.changed'; patientId: string }
+  | { type: 'message.created'; patientId: string; messageId: string }
+  | { type: 'messages.read'; patientId: string; receipt: ReadReceipt }
+  | { type: 'sender.typing'; patientId: string; senderId: string };
+
+/** Events carry ids and no content, because NOTIFY rejects a payload of 8,000 bytes. */
+export type ServerEvent =
+  | PatientEvent
   /** The account's sessions, status or role changed, so its sockets must authenticate again. */
   | { type: 'account.changed'; accountId: string };
 

@@ -1,0 +1,108 @@
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import type { ConversationSide, ServerFrame } from '@sorrel/contracts';
+
+import { BackgroundTasks } from '../../common/background-tasks';
+import { DATABASE, type Database } from '../../database/database';
+import { ConversationAccessService } from '../access/conversation-access.service';
+import { getSide } from '../access/participant';
+import { loadMessage, loadSender, toMessage } from '../messages/message-queries';
+import { EventListenerService } from './event-listener.service';
+import { SerialQueues } from './serial-queues';
+import type { PatientEvent, ServerEvent } from './server-events';
+import { SocketSessionsService, type SocketSession } from './socket-sessions.service';
+
+const ACCOUNT_QUEUE_KEY = 'accounts';
+
+/** Staff sessions that pass this test still need the access check. */
+function isCandidate({ participant, accountId }: SocketSession, event: PatientEvent): boolean {
+  if (event.type === 'sender.typing' && accountId === event.senderId) return false;
+  if ('staff' in participant) return true;
+  return accountId === event.patientId && event.type !== 'record.changed';
+}
+
+/** Turns the events of all instances into frames for this instance's sockets. */
+@Injectable()
+export class EventRelayService implements OnModuleInit {
+  // Events arrive in commit order. A queue per patient keeps that order across the queries below.
+  private readonly queues = new SerialQueues<string>();
+
+  constructor(
+    @Inject(DATABASE) private readonly database: Database,
+    private readonly accessService: ConversationAccessService,
+    private readonly backgroundTasks: BackgroundTasks,
+    private readonly eventListener: EventListenerService,
+    private readonly socketSessions: SocketSessionsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.eventListener.emitter.on('event', (event) => {
+      this.backgroundTasks.startTask('relayEvent', () => this.enqueueEvent(event));
+    });
+  }
+
+  private enqueueEvent(event: ServerEvent): Promise<void> {
+    return event.type === 'account.changed'
+      ? this.queues.runTask(ACCOUNT_QUEUE_KEY, () => this.refreshAccountSessions(event.accountId))
+      : this.queues.runTask(event.patientId, () => this.relayEvent(event));
+  }
+
+  private async refreshAccountSessions(accountId: string): Promise<void> {
+    for (const session of this.socketSessions.listSessions()) {
+      if (session.accountId === accountId) await this.socketSessions.refreshSession(session.socket);
+    }
+  }
+
+  private async relayEvent(event: PatientEvent): Promise<void> {
+    // A sign-out or demotion that committed before this event must take effect first.
+    await this.queues.waitForTasks(ACCOUNT_QUEUE_KEY);
+    const candidates = this.socketSessions
+      .listSessions()
+      .filter((session) => isCandidate(session, event));
+    try {
+      const recipients = await this.filterByAccess(candidates, event.patientId);
+      if (recipients.length === 0) return;
+      const createFrame = await this.loadFrameFactory(event);
+      for (const { socket, participant } of recipients) {
+        socket.sendEvent(createFrame(getSide(participant)));
+      }
+    } catch (error) {
+      for (const { socket } of candidates) socket.requestReconnect();
+      throw error;
+    }
+  }
+
+  // Assignments are read for each event, so an unassignment applies to open sockets at once.
+  private async filterByAccess(
+    sessions: SocketSession[],
+    patientId: string,
+  ): Promise<SocketSession[]> {
+    const staffIds = await this.accessService.listAuthorizedStaffIds(
+      sessions.flatMap(({ participant }) => ('staff' in participant ? [participant.staff] : [])),
+      patientId,
+    );
+    return sessions.filter(
+      ({ accountId }) => accountId === patientId || staffIds.includes(accountId),
+    );
+  }
+
+  private async loadFrameFactory(
+    event: PatientEvent,
+  ): Promise<(recipientSide: ConversationSide) => ServerFrame> {
+    const { patientId } = event;
+    switch (event.type) {
+      case 'message.created': {
+        const message = await loadMessage(this.database, patientId, event.messageId);
+        return (side) => ({ event: 'message.new', data: toMessage(message, side) });
+      }
+      case 'sender.typing': {
+        const sender = await loadSender(this.database, patientId, event.senderId);
+        return () => ({ event: 'typing', data: { ...sender, patientId } });
+      }
+      case 'messages.read':
+        return () => ({ event: 'read', data: event.receipt });
+      case 'patient.changed':
+      case 'record.changed':
+        return () => ({ event: 'changes.available', data: { patientId } });
+    }
+  }
+}

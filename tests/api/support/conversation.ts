@@ -1,0 +1,18 @@
+import { connectSocket } from '../../support/test-socket';
+
+/** A new provider and her patient, each with a ready socket. */
+export async function createConversation(server) {
+  const staff = await server.createStaff();
+  const patient = await server.createPatient({ staff });
+  return {
+    staff,
+    patient,
+    patientId: patient.id,
+    staffSocket: await connectSocket(server.url, staff),
+    patientSocket: await connectSocket(server.url, patient),
+  };
+}
+
+export function createNumberedTexts(count, prefix = 'Message') {
+  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+}
