@@ -7,9 +7,21 @@ import { AdminGuard } from './layout/admin-guard';
 import { ErrorPage } from './layout/error-page';
 import { NotFoundPage } from './layout/not-found-page';
 
-const patientTabRoutes: RouteObject[] = [{ index: true, loader: () => replace('plan') }];
+const patientTabRoutes: RouteObject[] = [
+  { index: true, loader: () => replace('plan') },
+  {
+    path: 'plan',
+    lazy: { Component: async () => (await import('./features/plan/plan-tab')).PlanTab },
+  },
+];
 
 const adminRoutes: RouteObject[] = [
+  {
+    path: 'templates/new',
+    lazy: {
+      Component: async () => (await import('./features/templates/template-editor')).TemplateEditor,
+    },
+  },
   {
     path: 'staff',
     lazy: { Component: async () => (await import('./features/staff/staff-page')).StaffPage },
@@ -40,6 +52,19 @@ const pageRoutes: RouteObject[] = [
         (await import('./features/patient-detail/patient-layout')).PatientLayout,
     },
     children: patientTabRoutes,
+  },
+  {
+    path: 'templates',
+    lazy: {
+      Component: async () =>
+        (await import('./features/templates/template-list-page')).TemplateListPage,
+    },
+  },
+  {
+    path: 'templates/:templateId',
+    lazy: {
+      Component: async () => (await import('./features/templates/template-page')).TemplatePage,
+    },
   },
   { Component: AdminGuard, children: adminRoutes },
   { path: '*', Component: NotFoundPage },

@@ -13,12 +13,10 @@ import { clearPlanDays, type CopyOptions } from './copy-plan-items';
 import { appendPlanItems } from './edit-plan-items';
 import { sortPlanItems } from './sort-plan-items';
 
-const CATEGORY_BY_KIND: Record<PlanItemKind, TemplateCategory> = {
-  meal: 'meal',
-  exercise: 'exercise',
-  tip: 'tip',
-  motivation: 'tip',
-};
+/** The category of a template that holds one item of `kind`. */
+export function getTemplateCategory(kind: PlanItemKind): TemplateCategory {
+  return kind === 'motivation' ? 'tip' : kind;
+}
 
 function countTemplateDays(items: readonly TemplateItem[]): number {
   return items.reduce((dayCount, item) => Math.max(dayCount, item.dayOffset + 1), 0);
@@ -27,7 +25,7 @@ function countTemplateDays(items: readonly TemplateItem[]): number {
 export function getTemplateOverview(items: readonly TemplateItem[]): TemplateOverview {
   const onlyItem = items.length === 1 ? items[0] : undefined;
   return {
-    category: onlyItem ? CATEGORY_BY_KIND[onlyItem.kind] : 'program',
+    category: onlyItem ? getTemplateCategory(onlyItem.kind) : 'program',
     itemCount: items.length,
     dayCount: countTemplateDays(items),
     allergens: [...new Set(items.flatMap(listItemAllergens))].sort(),

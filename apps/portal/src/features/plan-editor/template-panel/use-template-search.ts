@@ -1,0 +1,23 @@
+import { useDebouncedValue } from '@mantine/hooks';
+import type { TemplateCategory } from '@sorrel/contracts';
+import { useState } from 'react';
+
+import { useTemplatesQuery } from '../../../api/templates';
+
+const SEARCH_DELAY_MS = 200;
+
+interface TemplateSearch {
+  search: string;
+  setSearch: (search: string) => void;
+  templatesQuery: ReturnType<typeof useTemplatesQuery>;
+}
+
+export function useTemplateSearch(category: TemplateCategory | undefined): TemplateSearch {
+  const [search, setSearch] = useState('');
+  const [debouncedSearch] = useDebouncedValue(search.trim(), SEARCH_DELAY_MS);
+  return {
+    search,
+    setSearch,
+    templatesQuery: useTemplatesQuery({ category, search: debouncedSearch }),
+  };
+}

@@ -1,0 +1,64 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import {
+  IoCheckmarkCircle,
+  IoCloudDoneOutline,
+  IoCloudOfflineOutline,
+  IoCloudUploadOutline,
+} from 'react-icons/io5';
+
+import { Pill } from '../../../components/pill';
+import { formatCount } from '../../plan-editor/item-text';
+import { usePatientFirstName } from '../use-patient-first-name';
+import { hasUnsavedEdits, type DraftState } from './draft-state';
+
+function SavePill({ state }: { state: DraftState }): ReactNode {
+  if (!hasUnsavedEdits(state)) {
+    return (
+      state.serverDraft.savedAt && (
+        <Pill tone="warning" icon={IoCloudDoneOutline}>
+          Draft · saved
+        </Pill>
+      )
+    );
+  }
+  if (state.syncError || state.conflict) {
+    return (
+      <Pill tone="danger" icon={IoCloudOfflineOutline}>
+        Not saved
+      </Pill>
+    );
+  }
+  return (
+    <Pill tone="warning" icon={IoCloudUploadOutline}>
+      Draft · saving
+    </Pill>
+  );
+}
+
+export function DraftStatus({
+  state,
+  changeCount,
+}: {
+  state: DraftState;
+  changeCount: number;
+}): ReactNode {
+  const firstName = usePatientFirstName();
+  return (
+    <>
+      <SavePill state={state} />
+      {state.published ? (
+        <Pill tone="food" icon={IoCheckmarkCircle}>
+          Version {state.published.version} is live
+        </Pill>
+      ) : (
+        <Pill>Not published yet</Pill>
+      )}
+      {changeCount > 0 && (
+        <Text c="dimmed" size="sm" lineClamp={1}>
+          {formatCount(changeCount, 'change')} {firstName} can’t see yet
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { Button, Group, Stack, Text, Title } from '@mantine/core';
+import { formatNumber, groupBy } from '@sorrel/domain';
+import { memo, useState, type ReactNode } from 'react';
+
+import { formatCount, joinDetails } from '../../plan-editor/item-text';
+import type { PlanChanges } from '../plan-changes';
+import { DayChanges } from './day-changes';
+import { SettingChanges } from './setting-changes';
+
+const INITIAL_DAY_COUNT = 7;
+const PAGE_DAY_COUNT = 28;
+
+/** Memoized, because the review renders again for each keystroke in its note. */
+export const ChangeList = memo(function ChangeList({
+  changes,
+}: {
+  changes: PlanChanges;
+}): ReactNode {
+  const [visibleDayCount, setVisibleDayCount] = useState(INITIAL_DAY_COUNT);
+  const { itemChanges, reorderedDates, changeCount } = changes;
+  const dates = [
+    ...new Set([...itemChanges.map(({ item }) => item.date), ...reorderedDates]),
+  ].sort();
+  const changesByType = groupBy(itemChanges, (change) => change.type);
+  const typeCounts = (['added', 'changed', 'removed'] as const).map((type) => {
+    const count = changesByType.get(type)?.length ?? 0;
+    return count > 0 && `${formatNumber(count)} ${type}`;
+  });
+
+  return (
+    <Stack gap="sm">
+      <Group justify="space-between" align="baseline">
+        <Title order={3}>
+          {changeCount > 0 ? formatCount(changeCount, 'change') : 'No changes'}
+        </Title>
+        <Text c="dimmed">{joinDetails(typeCounts)}</Text>
+      </Group>
+      {changeCount === 0 && <Text c="dimmed">Changes to items and targets are listed here.</Text>}
+      <SettingChanges changes={changes} />
+      {dates.slice(0, visibleDayCount).map((date) => (
+        <DayChanges key={date} date={date} changes={changes} />
+      ))}
+      {dates.length > visibleDayCount && (
+        <Button
+          variant="default"
+          onClick={() => setVisibleDayCount(visibleDayCount + PAGE_DAY_COUNT)}
+        >
+          Show more ({formatCount(dates.length - visibleDayCount, 'day')} left)
+        </Button>
+      )}
+    </Stack>
+  );
+});

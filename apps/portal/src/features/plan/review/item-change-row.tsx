@@ -1,0 +1,81 @@
+import type { ItemContent, PlanItem } from '@sorrel/contracts';
+import {
+  getPlanRow,
+  hasSameContent,
+  listItemAllergens,
+  matchAllergens,
+  type PlanItemChange,
+} from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { IoWarning } from 'react-icons/io5';
+
+import { Pill } from '../../../components/pill';
+import { usePatient } from '../../patient-detail/use-patient';
+import { describeItem, formatList, joinDetails } from '../../plan-editor/item-text';
+import { ROW_STYLES } from '../../plan-editor/row-styles';
+import { ChangeRow, type ChangeValue } from './change-group';
+
+/** The fields whose values a row does not show. */
+const HIDDEN_FIELD_LABELS: readonly [keyof ItemContent, string][] = [
+  ['slot', 'time of day'],
+  ['bodyMd', 'text'],
+  ['portion', 'portion'],
+  ['recipeServingCount', 'servings'],
+  ['carbsG', 'carbs'],
+  ['fatG', 'fat'],
+  ['fiberG', 'fiber'],
+  ['calciumMg', 'calcium'],
+  ['allergens', 'allergens'],
+  ['alternatives', 'alternatives'],
+  ['exerciseType', 'type'],
+  ['videoUrl', 'video'],
+];
+
+function getItemValue(item: PlanItem): ChangeValue {
+  return { title: item.title, details: describeItem(item) };
+}
+
+function getChangeValues(change: PlanItemChange): {
+  previousValue?: ChangeValue;
+  value?: ChangeValue;
+} {
+  const value = getItemValue(change.item);
+  if (change.type !== 'changed')
+    return change.type === 'added' ? { value } : { previousValue: value };
+
+  const { item, previousItem } = change;
+  const previousValue = getItemValue(previousItem);
+  if (item.title !== previousItem.title) return { previousValue, value };
+
+  const editedLabels = HIDDEN_FIELD_LABELS.filter(
+    ([field]) => !hasSameContent(item, { ...item, [field]: previousItem[field] }),
+  ).map(([, label]) => label);
+  const details = joinDetails([
+    describeItem(item),
+    editedLabels.length > 0 && `Edited ${formatList(editedLabels)}`,
+  ]);
+  return {
+    previousValue: previousValue.details === value.details ? undefined : previousValue,
+    value: { title: item.title, details },
+  };
+}
+
+export function ItemChangeRow({ change }: { change: PlanItemChange }): ReactNode {
+  const { type, item } = change;
+  const allergens = matchAllergens(listItemAllergens(item), usePatient().allergens);
+  return (
+    <ChangeRow
+      type={type}
+      label={ROW_STYLES[getPlanRow(item)].label}
+      {...getChangeValues(change)}
+      badge={
+        type !== 'removed' &&
+        allergens.length > 0 && (
+          <Pill tone="danger" icon={IoWarning}>
+            Contains {formatList(allergens)}
+          </Pill>
+        )
+      }
+    />
+  );
+}
