@@ -12,10 +12,11 @@ export default defineConfig({
       {
         test: {
           name: 'api',
-          include: ['tests/{api,sync}/**/*.test.ts'],
+          include: ['tests/{api,client,sync}/**/*.test.ts'],
           globalSetup: 'tests/api/support/global-setup.ts',
           testTimeout: 120_000,
           hookTimeout: 60_000,
+          expect: { poll: { timeout: 60_000 } },
         },
       },
     ],
