@@ -14,6 +14,8 @@ export default defineConfig({
           name: 'api',
           include: ['tests/{api,client,sync}/**/*.test.ts'],
           globalSetup: 'tests/api/support/global-setup.ts',
+          // Each file has its own database and app, so workers can reuse their loaded modules.
+          isolate: false,
           testTimeout: 120_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 60_000 } },

@@ -65,6 +65,7 @@ export async function startTestApp({ now = undefined, environment: extraEnvironm
     inbox,
     logLines,
     nestApp,
+    pool: dependencies.database.$client,
     clock: dependencies.clock,
     pushSender: dependencies.pushSender,
     ...(await connectTestClinic({ url, publicUrl: PUBLIC_URL, inbox })),
