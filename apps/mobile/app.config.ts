@@ -6,6 +6,15 @@ if (!process.env.EXPO_PUBLIC_API_URL) {
   );
 }
 
+const HEALTH_CONNECT_PERMISSIONS = [
+  'android.permission.health.READ_STEPS',
+  'android.permission.health.READ_ACTIVE_CALORIES_BURNED',
+  'android.permission.health.READ_WEIGHT',
+  'android.permission.health.READ_SLEEP',
+  'android.permission.health.READ_HYDRATION',
+  'android.permission.health.READ_EXERCISE',
+];
+
 const config: ExpoConfig = {
   name: 'Sorrel',
   slug: 'sorrel',
@@ -16,6 +25,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: { supportsTablet: true },
   android: {
+    permissions: HEALTH_CONNECT_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -33,6 +43,24 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#000000' },
       },
     ],
+    [
+      'react-native-health',
+      {
+        healthSharePermission:
+          'Sorrel reads the health data that you choose, to show your progress to you and your care team.',
+        // The App Store requires this string because the library links HealthKit's write methods.
+        healthUpdatePermission: 'Sorrel does not add to or change your health data.',
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect's client library requires Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['./plugins/with-health-privacy-link', { url: 'sorrel://health-privacy' }],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Sorrel uses Face ID to unlock the app when you turn on app lock.' },
+    ],
+    './plugins/with-recents-screenshot-disabled',
   ],
 };
 

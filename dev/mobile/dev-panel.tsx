@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { Button, Icon, ScreenTitle, Touchable } from '../../apps/mobile/src/components';
 import { RADIUS, SIZE, SPACING, useTheme } from '../../apps/mobile/src/theme';
 import type { FakeAdapters } from '../fakes/mobile/create-fake-adapters';
+import { HealthSection } from './health-section';
 import { NetworkSection } from './network-section';
 
 /** Controls for the fake adapters, opened from a handle at the screen's right edge. */
@@ -30,6 +31,7 @@ export function DevPanel({ adapters }: { adapters: FakeAdapters }): ReactElement
             action={<Button label="Done" isCompact onPress={() => setIsOpen(false)} />}
           />
           <NetworkSection network={adapters.network} />
+          <HealthSection adapters={adapters} />
         </ScrollView>
       </Modal>
     </>

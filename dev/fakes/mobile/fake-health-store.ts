@@ -1,9 +1,4 @@
-import {
-  healthTypeSchema,
-  type CalendarDate,
-  type HealthStoreType,
-  type HealthType,
-} from '@sorrel/contracts';
+import { healthTypeSchema, type CalendarDate, type HealthType } from '@sorrel/contracts';
 import {
   getDateInTimeZone,
   type SleepInterval,
@@ -19,7 +14,7 @@ import type {
   HealthStore,
 } from '../../../apps/mobile/src/device/health-store/health-store';
 
-interface FakeHealthData {
+export interface FakeHealthData {
   steps: Record<CalendarDate, number>;
   active_energy: Record<CalendarDate, number>;
   weight: WeightSample[];

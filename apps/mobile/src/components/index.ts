@@ -11,6 +11,7 @@ export { useColumnStyle, useTabListStyle } from './content-styles';
 export { DetailScreen } from './detail-screen';
 export { Divider } from './divider';
 export { Field } from './field';
+export { Footnote } from './footnote';
 export { GradientBackground } from './gradient-background';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';

@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
+import { AppLock } from '../features/app-lock/app-lock';
 import { UiProviders } from '../providers/ui-providers';
 import { useSession } from '../store';
 import { useBundledFonts } from '../theme/use-bundled-fonts';
@@ -17,8 +18,11 @@ export function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <UiProviders>
-      <SessionNavigator />
-    </UiProviders>
+    <>
+      <UiProviders>
+        <SessionNavigator />
+      </UiProviders>
+      {status === 'signed_in' && <AppLock />}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 export * from './device-hooks';
+export * from './health-hooks';
 export * from './patient-hooks';
 export * from './plan-hooks';
 export * from './record-hooks';

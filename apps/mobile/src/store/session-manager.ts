@@ -46,6 +46,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
       await patientData.actions.sync();
       // Not part of every sync: two devices in different zones would overwrite each other forever.
       await patientData.actions.reportTimeZone();
+      await patientData.health.sync();
     }
     await revocation;
   }

@@ -5,6 +5,7 @@ import type { DeviceAdapters } from '../device/device-adapters';
 import { createEmptyCache } from './cache';
 import { readCache } from './cache-rows';
 import { createCacheWriter } from './cache-writer';
+import { createHealthSync, type HealthSync } from './health/health-sync';
 import { ignoreError } from './ignore-error';
 import { createPatientActions, type PatientActions } from './patient-actions';
 import { createPatientStorage, type StorageSection } from './patient-storage';
@@ -17,6 +18,7 @@ import { createWriteQueue } from './write-queue';
 export interface PatientData {
   store: PatientStore;
   actions: PatientActions;
+  health: HealthSync;
   values: PersistedValues;
   /** Stops syncing and writing, then erases `erasedSections` from storage. */
   close: (erasedSections: readonly StorageSection[]) => Promise<void>;
@@ -24,7 +26,7 @@ export interface PatientData {
 
 /** Loads the stored data without a request. An unreadable cache starts empty, with `profile`. */
 export async function openPatientData(
-  { cacheStorage, clock }: DeviceAdapters,
+  { cacheStorage, clock, healthStore }: DeviceAdapters,
   api: PatientApi,
   profile: Profile,
 ): Promise<PatientData> {
@@ -37,18 +39,20 @@ export async function openPatientData(
 
   const store = createPatientStore(storedCache ?? createEmptyCache(profile), writes ?? []);
   const abortController = new AbortController();
+  const { signal } = abortController;
   const actions = createPatientActions({
     api,
     clock,
     store,
     cacheWriter: createCacheWriter(store, storage, storedCache),
     queue: createWriteQueue(store, storage),
-    signal: abortController.signal,
+    signal,
   });
 
   return {
     store,
     actions,
+    health: createHealthSync({ api, clock, store, signal, actions, healthStore }),
     values,
     close: (erasedSections) => {
       abortController.abort();

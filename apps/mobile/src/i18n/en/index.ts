@@ -1,5 +1,9 @@
+export { appLock } from './app-lock';
 export { auth } from './auth';
 export { common } from './common';
 export { disclaimer } from './disclaimer';
 export { errors } from './errors';
+export { health } from './health';
 export { navigation } from './navigation';
+export { profile } from './profile';
+export { settings } from './settings';

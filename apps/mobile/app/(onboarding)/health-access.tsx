@@ -1,0 +1,1 @@
+export { HealthOnboardingScreen as default } from '../../src/features/health/health-onboarding-screen';

@@ -1,0 +1,1 @@
+export { HealthAccessScreen as default } from '../../../src/features/health/health-access-screen';

@@ -1,0 +1,1 @@
+export { HealthPrivacyScreen as default } from '../src/features/health/health-privacy-screen';

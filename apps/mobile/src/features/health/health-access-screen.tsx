@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailScreen, useToast } from '../../components';
+import { useDeviceAdapters } from '../../device/device-adapters-context';
+import { useHealthSyncState } from '../../store';
+import { HealthAccessForm } from './health-access-form';
+import { OpenAppButton } from './open-app-button';
+import { useHealthStoreName } from './use-health-store-name';
+
+/** Health access as it is reopened from Settings. */
+export function HealthAccessScreen(): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { healthStore } = useDeviceAdapters();
+  const { availability } = useHealthSyncState();
+  const storeName = useHealthStoreName();
+  return (
+    <DetailScreen>
+      <HealthAccessForm
+        note={t('health.keptDataNote')}
+        submitLabel={t('common.save')}
+        onSaved={() => showToast({ message: t('health.access.saved') })}
+      />
+      {/* The system stops showing its dialog after a denial, so only its own app can undo one. */}
+      {availability === 'available' && (
+        <OpenAppButton
+          label={t('health.openStore', { storeName })}
+          openApp={healthStore.openSettings}
+        />
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailScreen } from '../../components';
+import { useSessionActions } from '../../store';
+import { HealthAccessForm } from './health-access-form';
+
+/** Health access as it is offered after each sign-in. */
+export function HealthOnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { completeOnboarding } = useSessionActions();
+  return (
+    <DetailScreen hasBackButton={false}>
+      <HealthAccessForm
+        note={t('health.access.note')}
+        submitLabel={t('common.continue')}
+        onSaved={completeOnboarding}
+        onSkip={completeOnboarding}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, useToast } from '../../components';
+
+interface OpenAppButtonProps {
+  label: string;
+  /** Rejects when the other app is not installed. */
+  openApp: () => Promise<unknown>;
+}
+
+export function OpenAppButton({ label, openApp }: OpenAppButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+
+  function handlePress(): void {
+    openApp().catch(() => showToast({ message: t('health.openFailed'), isError: true }));
+  }
+
+  return <Button label={label} variant="tinted" icon="open-outline" onPress={handlePress} />;
+}

@@ -1,0 +1,38 @@
+import { healthTypeSchema, type HealthType } from '@sorrel/contracts';
+import { useState } from 'react';
+
+import { useHealthActions, useProfile } from '../../store';
+import { isSharedFromThisDevice } from '../../sync/health/health-consents';
+
+interface HealthSelection {
+  isSelected: (type: HealthType) => boolean;
+  setSelected: (type: HealthType, isSelected: boolean) => void;
+  /** Shows one permission dialog for all selected types. Returns the types not permitted. */
+  saveSelection: () => Promise<HealthType[]>;
+}
+
+/** The Health access screen's toggles, which take effect only when they are saved. */
+export function useHealthSelection(): HealthSelection {
+  const profile = useProfile();
+  const { startSharing, stopSharing } = useHealthActions();
+  const [edits, setEdits] = useState<Partial<Record<HealthType, boolean>>>({});
+
+  function isSelected(type: HealthType): boolean {
+    return edits[type] ?? isSharedFromThisDevice(profile, type);
+  }
+
+  async function saveSelection(): Promise<HealthType[]> {
+    for (const type of healthTypeSchema.options) {
+      if (isSharedFromThisDevice(profile, type) && !isSelected(type)) await stopSharing(type);
+    }
+    const deniedTypes = await startSharing(healthTypeSchema.options.filter(isSelected));
+    setEdits({});
+    return deniedTypes;
+  }
+
+  return {
+    isSelected,
+    setSelected: (type, value) => setEdits((currentEdits) => ({ ...currentEdits, [type]: value })),
+    saveSelection,
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components';
+import { useDeviceAdapters } from '../../device/device-adapters-context';
+import { usePersistedValue } from '../../store';
+import { APP_LOCK_SETTING } from '../app-lock/app-lock-setting';
+import { SettingSwitchRow } from './setting-switch-row';
+
+export function AppLockRow(): ReactElement {
+  const { t } = useTranslation();
+  const { biometrics } = useDeviceAdapters();
+  const showToast = useToast();
+  const [isEnabled, setIsEnabled] = usePersistedValue(APP_LOCK_SETTING);
+
+  function saveSetting(value: boolean): Promise<void> {
+    return setIsEnabled(value).catch(() =>
+      showToast({ message: t('errors.storage'), isError: true }),
+    );
+  }
+
+  // Authenticating first proves that she will be able to unlock.
+  async function enableLock(): Promise<void> {
+    const result = await biometrics.authenticate(t('appLock.enablePrompt'));
+    if (result === 'authenticated') await saveSetting(true);
+    if (result === 'not_enrolled') showToast({ message: t('appLock.notEnrolled'), isError: true });
+  }
+
+  return (
+    <SettingSwitchRow
+      icon="lock-closed"
+      title={t('appLock.title')}
+      subtitle={t('appLock.description')}
+      value={isEnabled}
+      saveValue={(value) => (value ? enableLock() : saveSetting(false))}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { notificationTypeSchema, type NotificationType } from '@sorrel/contracts';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footnote, ListCard, type IconName } from '../../components';
+import { usePatientActions, useProfile } from '../../store';
+import type { Tone } from '../../theme';
+import { SettingSwitchRow } from './setting-switch-row';
+import { SettingsSection } from './settings-section';
+
+const ROW_STYLES: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+  plan: { icon: 'restaurant', tone: 'food' },
+  message: { icon: 'chatbubble', tone: 'accent' },
+  comment: { icon: 'book', tone: 'sleep' },
+};
+
+export function NotificationsSection(): ReactElement {
+  const { t } = useTranslation();
+  const { notificationSettings } = useProfile();
+  // A request carries all three settings, so the rows share one mutation and wait for it.
+  const update = useMutation({ mutationFn: usePatientActions().updateProfile });
+  return (
+    <SettingsSection title={t('settings.notifications.title')}>
+      <ListCard>
+        {notificationTypeSchema.options.map((type) => (
+          <SettingSwitchRow
+            key={type}
+            {...ROW_STYLES[type]}
+            title={t(`settings.notifications.${type}`)}
+            value={notificationSettings[type]}
+            saveValue={(value) =>
+              update.mutateAsync({
+                notificationSettings: { ...notificationSettings, [type]: value },
+              })
+            }
+            isDisabled={update.isPending}
+          />
+        ))}
+      </ListCard>
+      <Footnote text={t('settings.notifications.note')} />
+    </SettingsSection>
+  );
+}
