@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SIZE, SPACING, useTheme, type Tone } from '../theme';
+import { RADIUS, SIZE, SPACING, useTheme, type TextVariant, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
+  labelVariant?: TextVariant;
   onPress: () => void;
   isSelected?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
@@ -21,6 +22,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  labelVariant = 'label',
   onPress,
   isSelected = false,
   role = 'radio',
@@ -41,7 +43,7 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={19} color={isSelected ? 'onAccent' : tone} />}
       <Text
-        variant="label"
+        variant={labelVariant}
         weight="semibold"
         color={isSelected ? 'onAccent' : 'textPrimary'}
         style={styles.label}

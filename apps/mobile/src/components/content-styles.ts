@@ -17,3 +17,8 @@ export function useColumnStyle(): ViewStyle {
 export function useTabListStyle(): ViewStyle {
   return { ...useColumnStyle(), gap: SPACING.md, paddingBottom: SIZE.listEndPadding };
 }
+
+/** The `contentContainerStyle` of a list that fills a `DetailScreen`. */
+export function useDetailListStyle(): ViewStyle {
+  return { ...useColumnStyle(), flexGrow: 1, paddingBottom: useLayout().bottomInset + SPACING.lg };
+}

@@ -16,6 +16,8 @@ interface DetailScreenProps {
   hasBackButton?: boolean;
   /** False when the children bring their own list. */
   isScrollable?: boolean;
+  /** A new value remounts the content, which then starts at its top. */
+  contentKey?: string;
 }
 
 /** A screen above the tabs, or the content of a `SplitView`'s detail pane. */
@@ -25,6 +27,7 @@ export function DetailScreen({
   footer,
   hasBackButton = true,
   isScrollable = true,
+  contentKey,
   children,
 }: PropsWithChildren<DetailScreenProps>): ReactElement {
   const { colors, shadows } = useTheme();
@@ -48,6 +51,7 @@ export function DetailScreen({
       />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          key={contentKey}
           bottomOffset={footerHeight + 2 * SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[columnStyle, styles.content, { paddingBottom }]}

@@ -9,6 +9,8 @@ const TABLET_MIN_SIZE = { width: 700, height: 500 };
 interface Layout {
   /** True when the window has room for a list and its details side by side. */
   isTablet: boolean;
+  /** True when both panes have their full width, as on a tablet in landscape. */
+  isWideTablet: boolean;
   /** The horizontal screen margin. */
   margin: number;
   /** The width of the list pane with its margins. On a phone, the window's width. */
@@ -23,11 +25,13 @@ export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isTablet = width >= TABLET_MIN_SIZE.width && height >= TABLET_MIN_SIZE.height;
+  const isWideTablet = isTablet && width / 2 >= SIZE.tabletList;
   const fullPaneWidth = SIZE.tabletList + 2 * SPACING.xl;
   const bottomInset = Math.max(insets.bottom, SPACING.md);
   return {
     isTablet,
-    margin: isTablet && width / 2 >= SIZE.tabletList ? SPACING.xl : SPACING.lg,
+    isWideTablet,
+    margin: isWideTablet ? SPACING.xl : SPACING.lg,
     listPaneWidth: isTablet ? Math.min(fullPaneWidth, Math.round(width / 2)) : width,
     bottomInset,
     tabBarInset: bottomInset + SIZE.tabBar,

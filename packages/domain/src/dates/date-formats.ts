@@ -10,6 +10,8 @@ function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFor
 const DATE_FORMATS = {
   /** Wed */
   weekday: createDateFormat({ weekday: 'short' }),
+  /** Wednesday */
+  longWeekday: createDateFormat({ weekday: 'long' }),
   /** 13 */
   day: createDateFormat({ day: 'numeric' }),
   /** Jan 13 */

@@ -1,4 +1,6 @@
 export * from './clean-recipe-markdown';
+export * from './day-meals';
+export * from './leading-amount';
 export * from './meal-status';
 export * from './plan-entries';
 export * from './shopping-list';

@@ -9,5 +9,6 @@ export const errors = {
   tooLarge: 'This is too large to send.',
   notFound: 'This is no longer available.',
   storage: 'This wasn’t saved. Free up some space on your device and try again.',
+  link: 'This link couldn’t be opened.',
   unknown: 'Something went wrong. Try again.',
 } as const;

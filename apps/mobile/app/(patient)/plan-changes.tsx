@@ -1,0 +1,1 @@
+export { PlanChangesScreen as default } from '../../src/features/plan-changes/plan-changes-screen';

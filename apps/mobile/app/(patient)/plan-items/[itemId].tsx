@@ -1,0 +1,1 @@
+export { PlanItemScreen as default } from '../../../src/features/plan/plan-item-screen';

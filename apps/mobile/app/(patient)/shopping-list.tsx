@@ -1,0 +1,1 @@
+export { ShoppingListScreen as default } from '../../src/features/shopping/shopping-list-screen';

@@ -1,0 +1,48 @@
+import type { PlanItem } from '@sorrel/contracts';
+import { getPlanRow, type PlanItemChange } from '@sorrel/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components';
+import { i18n } from '../../i18n';
+import { formatExerciseSummary, formatMealSummary } from '../plan/format-plan-item';
+import { ChangePill } from './change-pill';
+
+const KIND_ICONS = {
+  meal: { icon: 'restaurant', tone: 'food' },
+  exercise: { icon: 'walk', tone: 'activity' },
+  tip: { icon: 'bulb-outline', tone: 'sleep' },
+  motivation: { icon: 'heart', tone: 'accent' },
+} as const;
+
+function formatSummary(item: PlanItem): string {
+  return item.kind === 'exercise' ? formatExerciseSummary(item) : formatMealSummary(item);
+}
+
+function describeChange(change: PlanItemChange): string {
+  const value = formatSummary(change.item);
+  if (change.type !== 'changed') return value;
+  const { title } = change.previousItem;
+  if (title !== change.item.title) return i18n.t('planChanges.previousTitle', { title });
+  const previousValue = formatSummary(change.previousItem);
+  if (previousValue === value) return i18n.t('planChanges.changedDetails');
+  return i18n.t('planChanges.changedValue', { value, previousValue });
+}
+
+export function ItemChangeRow({ change }: { change: PlanItemChange }): ReactElement {
+  const { t } = useTranslation();
+  const { item } = change;
+  const hasDetails =
+    change.type !== 'removed' && (item.kind === 'meal' || item.kind === 'exercise');
+  return (
+    <ListRow
+      {...KIND_ICONS[item.kind]}
+      overline={t(`plan.rows.${getPlanRow(item)}`)}
+      title={item.title}
+      subtitle={describeChange(change)}
+      trailing={<ChangePill itemId={item.id} />}
+      onPress={hasDetails ? () => router.navigate(`/plan-items/${item.id}`) : undefined}
+    />
+  );
+}

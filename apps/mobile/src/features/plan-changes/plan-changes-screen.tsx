@@ -1,0 +1,80 @@
+import { formatDate, getDateInTimeZone, groupBy } from '@sorrel/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import {
+  DetailScreen,
+  EmptyState,
+  ListCard,
+  ScreenTitle,
+  SectionHeader,
+  useDetailListStyle,
+} from '../../components';
+import { usePatientActions, usePlan, usePlanChanges, useTimeZone } from '../../store';
+import { SPACING } from '../../theme';
+import { ItemChangeRow } from './item-change-row';
+import { PlanNote } from './plan-note';
+import { TargetChanges } from './target-changes';
+
+export function PlanChangesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const plan = usePlan();
+  const timeZone = useTimeZone();
+  const isFocused = useIsFocused();
+  const listStyle = useDetailListStyle();
+  const { isSeen, itemChanges, targetChanges } = usePlanChanges();
+  const { markPlanSeen } = usePatientActions();
+
+  useEffect(() => {
+    if (isFocused && !isSeen) markPlanSeen();
+  }, [isFocused, isSeen, markPlanSeen]);
+
+  const isEmpty = itemChanges.length === 0 && targetChanges.length === 0 && !plan?.note;
+  const subtitle = plan
+    ? t('planChanges.published', {
+        date: formatDate(getDateInTimeZone(new Date(plan.publishedAt), timeZone), 'monthDay'),
+        name: plan.publishedByName,
+      })
+    : undefined;
+
+  return (
+    <DetailScreen isScrollable={false}>
+      <FlatList
+        data={[...groupBy(itemChanges, ({ item }) => item.date)]}
+        keyExtractor={([date]) => date}
+        contentContainerStyle={listStyle}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ScreenTitle title={t('planChanges.title')} subtitle={subtitle} />
+            {plan?.note ? <PlanNote authorName={plan.publishedByName} note={plan.note} /> : null}
+            {targetChanges.length > 0 && <TargetChanges changes={targetChanges} />}
+            {isEmpty && (
+              <EmptyState
+                icon="checkmark-circle"
+                title={t('planChanges.empty.title')}
+                message={t('planChanges.empty.message')}
+              />
+            )}
+          </View>
+        }
+        renderItem={({ item: [date, changes] }) => (
+          <View style={styles.day}>
+            <SectionHeader title={formatDate(date, 'medium')} />
+            <ListCard>
+              {changes.map((change) => (
+                <ItemChangeRow key={change.item.id} change={change} />
+              ))}
+            </ListCard>
+          </View>
+        )}
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  day: { gap: SPACING.sm, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components';
+import { SPACING } from '../../theme';
+
+type ButtonProps = ComponentProps<typeof Button>;
+
+export function ActionRow({
+  secondary,
+  primary,
+}: {
+  secondary?: ButtonProps;
+  primary: ButtonProps;
+}): ReactElement {
+  return (
+    <View style={styles.row}>
+      {secondary && <Button variant="outlined" {...secondary} style={styles.secondary} />}
+      <Button icon="checkmark" {...primary} style={styles.primary} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  secondary: { minWidth: 104 },
+  primary: { flex: 1 },
+});

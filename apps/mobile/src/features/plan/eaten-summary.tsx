@@ -1,0 +1,24 @@
+import type { LogEntryOfType } from '@sorrel/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, ListRow } from '../../components';
+import { formatMealSummary, formatPortion, joinDetails } from './format-plan-item';
+
+/** The snapshot that she logged, which later plan versions leave unchanged. */
+export function EatenSummary({ entry }: { entry: LogEntryOfType<'food'> }): ReactElement | null {
+  const { t } = useTranslation();
+  const portionFactor = entry.values.portionFactor ?? 1;
+  if (portionFactor === 0) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon="checkmark-circle"
+        tone="food"
+        overline={t('plan.meal.whatYouAte')}
+        title={entry.values.name}
+        subtitle={joinDetails([formatPortion(portionFactor), formatMealSummary(entry.values)])}
+      />
+    </ListCard>
+  );
+}

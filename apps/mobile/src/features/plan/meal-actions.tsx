@@ -1,0 +1,53 @@
+import type { LogEntryOfType, PlanItem } from '@sorrel/contracts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionRow } from './action-row';
+import { PortionPicker } from './portion-picker';
+import { usePlanActions } from './use-plan-actions';
+
+interface MealActionsProps {
+  meal: PlanItem;
+  /** The displayed alternative. Undefined while the planned recipe is displayed. */
+  alternative: PlanItem['alternatives'][number] | undefined;
+  entry: LogEntryOfType<'food'> | undefined;
+}
+
+export function MealActions({ meal, alternative, entry }: MealActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { markItem, unmarkItem } = usePlanActions();
+  const [chosenFactor, setChosenFactor] = useState<number | null>(null);
+
+  const eatenFactor = entry ? (entry.values.portionFactor ?? 1) : 0;
+  const isEaten = eatenFactor > 0;
+  const portionFactor = chosenFactor ?? (isEaten ? eatenFactor : 1);
+  const isSelectionLogged =
+    portionFactor === eatenFactor && entry?.values.name === (alternative ?? meal).title;
+  const eatenLabel = t(isSelectionLogged ? 'plan.meal.status.eaten' : 'plan.meal.update');
+
+  return (
+    <>
+      <PortionPicker value={portionFactor} onChange={setChosenFactor} />
+      <ActionRow
+        secondary={
+          entry
+            ? { label: t('common.undo'), onPress: () => void unmarkItem(meal.id) }
+            : {
+                label: t('plan.meal.skip'),
+                onPress: () => void markItem(meal, { portionFactor: 0 }),
+              }
+        }
+        primary={{
+          label: isEaten ? eatenLabel : t('plan.meal.markEaten'),
+          isDisabled: isSelectionLogged,
+          onPress: () =>
+            void markItem(meal, {
+              portionFactor,
+              alternativeId: alternative?.id,
+              existingEntry: entry,
+            }),
+        }}
+      />
+    </>
+  );
+}

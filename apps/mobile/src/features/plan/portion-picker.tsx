@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, Text } from '../../components';
+import { SIZE, SPACING } from '../../theme';
+import { formatPortion, formatPortionSymbol, PORTION_FACTORS } from './format-plan-item';
+
+interface PortionPickerProps {
+  value: number;
+  onChange: (portionFactor: number) => void;
+}
+
+export function PortionPicker({ value, onChange }: PortionPickerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.picker}>
+      <Text variant="label" weight="semibold" style={styles.label}>
+        {t('plan.meal.portion')}
+      </Text>
+      <View role="radiogroup" style={styles.options}>
+        {PORTION_FACTORS.map((factor) => (
+          <Chip
+            key={factor}
+            label={formatPortionSymbol(factor)}
+            labelVariant="heading"
+            accessibilityLabel={formatPortion(factor)}
+            isSelected={factor === value}
+            onPress={() => onChange(factor)}
+            style={styles.option}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  label: { paddingHorizontal: SPACING.xs },
+  options: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: PORTION_FACTORS.length * (SIZE.touchTarget + SPACING.sm) - SPACING.sm,
+    gap: SPACING.sm,
+  },
+  option: { flex: 1, paddingHorizontal: 0 },
+});

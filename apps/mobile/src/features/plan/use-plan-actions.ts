@@ -1,0 +1,55 @@
+import type { LogEntry, PlanItem } from '@sorrel/contracts';
+import { createExerciseEntry, createMealEntry } from '@sorrel/domain';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components';
+import { useDeviceAdapters } from '../../device/device-adapters-context';
+import { usePatientActions } from '../../store';
+import { ignoreError } from '../../sync/ignore-error';
+
+interface MarkOptions {
+  portionFactor?: number;
+  alternativeId?: string | null;
+  existingEntry?: LogEntry;
+}
+
+/** Each action resolves to whether the device stored the change, and reports a failure itself. */
+interface PlanActions {
+  markItem: (item: PlanItem, options?: MarkOptions) => Promise<boolean>;
+  unmarkItem: (itemId: string) => Promise<boolean>;
+  restoreEntry: (entry: LogEntry) => Promise<boolean>;
+}
+
+export function usePlanActions(): PlanActions {
+  const { t } = useTranslation();
+  const { clock } = useDeviceAdapters();
+  const { saveLogEntry, deleteLogEntry } = usePatientActions();
+  const showToast = useToast();
+
+  async function awaitWrite(write: Promise<void>): Promise<boolean> {
+    try {
+      await write;
+      return true;
+    } catch {
+      showToast({ message: t('errors.storage'), isError: true });
+      return false;
+    }
+  }
+
+  return {
+    markItem: async (item, options) => {
+      const createEntry = item.kind === 'meal' ? createMealEntry : createExerciseEntry;
+      const entry = createEntry(item, {
+        ...options,
+        now: clock.getNow(),
+        timeZone: clock.getTimeZone(),
+      });
+      const isStored = await awaitWrite(saveLogEntry(entry));
+      if (isStored) void ignoreError(notificationAsync(NotificationFeedbackType.Success));
+      return isStored;
+    },
+    unmarkItem: (itemId) => awaitWrite(deleteLogEntry(itemId)),
+    restoreEntry: (entry) => awaitWrite(saveLogEntry(entry)),
+  };
+}

@@ -1,0 +1,85 @@
+import type { ShoppingLine } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider, Icon, Text, Touchable } from '../../components';
+import { RADIUS, SPACING, useTheme } from '../../theme';
+
+interface ShoppingRowProps {
+  line: ShoppingLine;
+  isChecked: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  onToggle: () => void;
+}
+
+/** The list is virtualized, so each row draws its own part of the card. */
+export function ShoppingRow({
+  line,
+  isChecked,
+  isFirst,
+  isLast,
+  onToggle,
+}: ShoppingRowProps): ReactElement {
+  const { colors } = useTheme();
+  const boxColors = isChecked
+    ? { backgroundColor: colors.food, borderColor: colors.food }
+    : { borderColor: colors.border };
+  return (
+    <View
+      style={[
+        styles.container,
+        isFirst && styles.first,
+        isLast && styles.last,
+        { backgroundColor: colors.surface },
+      ]}
+    >
+      {!isFirst && <Divider />}
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        aria-label={line.quantity ? `${line.name}, ${line.quantity}` : line.name}
+        onPress={onToggle}
+        style={styles.row}
+      >
+        <View style={[styles.box, boxColors]}>
+          {isChecked && <Icon name="checkmark" size={20} color="surface" />}
+        </View>
+        <Text
+          color={isChecked ? 'textSecondary' : 'textPrimary'}
+          weight={isChecked ? 'regular' : 'medium'}
+          style={[styles.name, isChecked && styles.checkedName]}
+        >
+          {line.name}
+        </Text>
+        {line.quantity ? (
+          <Text color="textSecondary" align="right" style={styles.quantity}>
+            {line.quantity}
+          </Text>
+        ) : null}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SPACING.lg },
+  first: { paddingTop: 2, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    paddingBottom: 2,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 11 },
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 28,
+    height: 28,
+    borderWidth: 2,
+    borderRadius: 9,
+  },
+  name: { flex: 1 },
+  checkedName: { textDecorationLine: 'line-through' },
+  quantity: { maxWidth: '40%' },
+});

@@ -1,0 +1,45 @@
+import type { CalendarDate } from '@sorrel/contracts';
+import { getHistoryStart, getWeekStart } from '@sorrel/domain';
+import { selectionAsync } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { useToast } from '../../components';
+import { useCurrentDate, usePersistedValue } from '../../store';
+import { ignoreError } from '../../sync/ignore-error';
+
+const CHECKED_KEYS_BY_WEEK = {
+  name: 'shopping-checked-keys',
+  schema: z.record(z.string(), z.array(z.string())),
+  defaultValue: {},
+};
+
+interface CheckedLines {
+  checkedKeys: ReadonlySet<string>;
+  toggleLine: (lineKey: string) => void;
+}
+
+export function useCheckedLines(weekStart: CalendarDate): CheckedLines {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const firstWeekStart = getWeekStart(getHistoryStart(useCurrentDate()));
+  const [keysByWeek, setKeysByWeek] = usePersistedValue(CHECKED_KEYS_BY_WEEK);
+
+  function toggleLine(lineKey: string): void {
+    void ignoreError(selectionAsync());
+    setKeysByWeek((storedKeysByWeek) => {
+      const keys = storedKeysByWeek[weekStart] ?? [];
+      const retainedWeeks = Object.entries(storedKeysByWeek).filter(
+        ([week]) => week >= firstWeekStart,
+      );
+      return {
+        ...Object.fromEntries(retainedWeeks),
+        [weekStart]: keys.includes(lineKey)
+          ? keys.filter((key) => key !== lineKey)
+          : [...keys, lineKey],
+      };
+    }).catch(() => showToast({ message: t('errors.storage'), isError: true }));
+  }
+
+  return { checkedKeys: new Set(keysByWeek[weekStart]), toggleLine };
+}

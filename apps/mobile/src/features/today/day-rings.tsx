@@ -1,0 +1,85 @@
+import type { CalendarDate } from '@sorrel/contracts';
+import {
+  calculateDayTotals,
+  convertMetricValue,
+  formatDuration,
+  formatMetricValue,
+  formatNumber,
+  getTargetsForDate,
+} from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, CompactText } from '../../components';
+import { useLogEntries, useProfile, useTargetPeriods } from '../../store';
+import { SPACING } from '../../theme';
+import { ProgressRing } from './progress-ring';
+
+const RINGS = [
+  { metric: 'kcalEaten', targetField: 'kcal', tone: 'food', icon: 'flame' },
+  { metric: 'stepCount', targetField: 'steps', tone: 'activity', icon: 'footsteps' },
+  { metric: 'waterMl', targetField: 'waterMl', tone: 'water', icon: 'water' },
+  { metric: 'sleepMin', targetField: 'sleepMin', tone: 'sleep', icon: 'moon' },
+] as const;
+
+type RingMetric = (typeof RINGS)[number]['metric'];
+
+export function DayRings({ date }: { date: CalendarDate }): ReactElement {
+  const { t } = useTranslation();
+  const { unitSystem, healthConsents } = useProfile();
+  const isStepsShared = healthConsents.some(({ type, granted }) => type === 'steps' && granted);
+  const totals = calculateDayTotals(useLogEntries(date), { isStepsShared });
+  const targets = getTargetsForDate(useTargetPeriods(), date);
+
+  function formatTotal(metric: RingMetric, total: number): string {
+    if (metric === 'sleepMin')
+      return total === 0 ? t('today.rings.noSleep') : formatDuration(total);
+    return metric === 'waterMl'
+      ? formatMetricValue(metric, total, unitSystem)
+      : formatNumber(total);
+  }
+
+  function formatTarget(metric: RingMetric, target: number): string {
+    return metric === 'sleepMin'
+      ? formatDuration(target)
+      : formatNumber(convertMetricValue(metric, target, unitSystem));
+  }
+
+  return (
+    <Card style={styles.card}>
+      {RINGS.map(({ metric, targetField, tone, icon }) => {
+        const total = totals[metric] ?? 0;
+        const label = t(`today.rings.${metric}`);
+        const value = formatTotal(metric, total);
+        const target = formatTarget(metric, targets[targetField]);
+        return (
+          <View
+            key={metric}
+            accessible
+            aria-label={t('today.rings.summary', { label, value, target })}
+            style={styles.column}
+          >
+            <CompactText variant="label" weight="semibold" color={tone}>
+              {label}
+            </CompactText>
+            <ProgressRing
+              progress={total === 0 ? 0 : Math.min(1, total / targets[targetField])}
+              tone={tone}
+              icon={icon}
+            />
+            <CompactText weight="bold">{value}</CompactText>
+            <CompactText variant="label" color="textSecondary">
+              {t('today.rings.target', { target })}
+            </CompactText>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+  column: { flex: 1, alignItems: 'center' },
+});

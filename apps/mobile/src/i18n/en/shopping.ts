@@ -1,0 +1,20 @@
+export const shopping = {
+  title: 'Shopping list',
+  source_zero: 'From the meals in your week',
+  source_one: 'From the {{count}} meal in your week',
+  source_other: 'From the {{count}} meals in your week',
+  thisWeek: 'This week · {{range}}',
+  nextWeek: 'Next week · {{range}}',
+  showPreviousWeek: 'Previous week',
+  showNextWeek: 'Next week',
+  ingredients: 'Ingredients',
+  progress: '{{checkedCount}} of {{lineCount}} picked up',
+  share: 'Share what’s left to buy',
+  shareHeading: 'Shopping list, {{range}}',
+  shareFailed: 'The list couldn’t be shared. Try again.',
+  withoutIngredients: 'These meals list no ingredients',
+  empty: {
+    title: 'No meals this week',
+    message: 'Choose a week that has meals to see what to buy.',
+  },
+} as const;
