@@ -13,6 +13,18 @@ const patientTabRoutes: RouteObject[] = [
     path: 'plan',
     lazy: { Component: async () => (await import('./features/plan/plan-tab')).PlanTab },
   },
+  {
+    path: 'progress',
+    lazy: { Component: async () => (await import('./features/progress/progress-tab')).ProgressTab },
+  },
+  {
+    path: 'logs',
+    lazy: { Component: async () => (await import('./features/logs/logs-tab')).LogsTab },
+  },
+  {
+    path: 'journal',
+    lazy: { Component: async () => (await import('./features/journal/journal-tab')).JournalTab },
+  },
 ];
 
 const adminRoutes: RouteObject[] = [

@@ -91,7 +91,8 @@ function createBodyEntries(day: HistoryDay): LogEntry[] {
     const bpDia = sampleInteger(day, 'diastolic', 80, 85) - Math.round(dayIndex / 25);
     return [createManualEntry(day, '06:40', 'body', { weightKg, waistCm, bpSys, bpDia })];
   }
-  return dayIndex % 2 === 0 ? [createManualEntry(day, '06:40', 'body', { weightKg })] : [];
+  const isWeighed = sampleInteger(day, 'weighing', 1, 100) > 15;
+  return isWeighed ? [createManualEntry(day, '06:40', 'body', { weightKg })] : [];
 }
 
 function createImportedEntries(day: HistoryDay): LogEntry[] {

@@ -22,6 +22,7 @@ const FIELD_CODE_MESSAGES: Record<string, string> = {
   too_small: 'This is missing or too small.',
   too_big: 'This is too long or too large.',
   invalid_format: 'This isn’t in the right format.',
+  invalid_range: 'Choose a day from the first day up to a year after it.',
   invalid_character: 'This contains a character that can’t be saved. Try typing it again.',
 };
 

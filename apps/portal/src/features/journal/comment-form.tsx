@@ -1,0 +1,55 @@
+import { Button, Group, Textarea } from '@mantine/core';
+import { journalCommentInputSchema, type JournalEntry } from '@sorrel/contracts';
+import { useRef, type ReactNode } from 'react';
+import { useBeforeUnload } from 'react-router';
+
+import { useCreateCommentMutation } from '../../api/records';
+import { Form } from '../../forms/form';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { usePatient } from '../patient-detail/use-patient';
+
+// Unsent text outlives the form, so that staff can check another tab while writing.
+const unsentBodies = new Map<string, string>();
+
+export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
+  const patient = usePatient();
+  const inputRef = useRef<HTMLTextAreaElement>(null);
+  const draftKey = `${patient.id}/${entry.id}`;
+  const createComment = useCreateCommentMutation(patient.id, entry.id);
+  const form = useSchemaForm({
+    schema: journalCommentInputSchema,
+    initialValues: { body: unsentBodies.get(draftKey) ?? '' },
+    onSubmit: async (comment) => {
+      // The button is disabled while it submits, which would drop the keyboard focus.
+      inputRef.current?.focus();
+      await createComment.mutateAsync(comment);
+      unsentBodies.delete(draftKey);
+      form.setValues({ body: '' });
+    },
+  });
+  const hasText = form.values.body !== '';
+
+  form.watch('body', ({ value }) => unsentBodies.set(draftKey, value));
+  useBeforeUnload((event) => {
+    if (hasText) event.preventDefault();
+  });
+
+  return (
+    <Form form={form}>
+      <Group gap="xs" align="flex-start" wrap="nowrap">
+        <Textarea
+          ref={inputRef}
+          aria-label={`Comment on ${entry.title}`}
+          placeholder="Write her a comment"
+          autosize
+          flex={1}
+          readOnly={form.submitting}
+          {...form.getInputProps('body')}
+        />
+        <Button type="submit" variant={hasText ? 'filled' : 'light'} loading={form.submitting}>
+          Send
+        </Button>
+      </Group>
+    </Form>
+  );
+}

@@ -1,0 +1,45 @@
+import type { FoodValues, LogEntry, LogType, Slot } from '@sorrel/contracts';
+import { formatEntryTime, formatNumber } from '@sorrel/domain';
+
+import { METRIC_STYLES, type MetricStyle } from '../progress/metric-styles';
+
+export const LOG_TYPE_STYLES: Record<LogType, MetricStyle> = {
+  food: { ...METRIC_STYLES.kcalEaten, label: 'Food' },
+  activity: METRIC_STYLES.activityMin,
+  body: { ...METRIC_STYLES.waistCm, label: 'Body' },
+  water: METRIC_STYLES.waterMl,
+  sleep: METRIC_STYLES.sleepMin,
+  steps: METRIC_STYLES.stepCount,
+  active_energy: { ...METRIC_STYLES.kcalBurned, label: 'Active energy' },
+};
+
+const SLOT_LABELS: Record<Slot, string> = {
+  breakfast: 'Breakfast',
+  lunch: 'Lunch',
+  dinner: 'Dinner',
+  snack: 'Snack',
+  any: 'Any time',
+};
+
+export function getEntryName({ type, values }: LogEntry): string {
+  return 'name' in values ? values.name : LOG_TYPE_STYLES[type].label;
+}
+
+/** An imported daily total is stamped at midnight, which is not when it happened. */
+export function describeEntryTime(entry: LogEntry): string {
+  const isDailyTotal =
+    entry.source === 'health' && (entry.type === 'steps' || entry.type === 'active_energy');
+  return isDailyTotal ? 'All day' : formatEntryTime(entry);
+}
+
+/** "Lunch · 0.5 portion · Alternative". Empty for food that is not from the plan. */
+export function describePlannedMeal({ slot, portionFactor, alternativeId }: FoodValues): string {
+  return [
+    slot && SLOT_LABELS[slot],
+    portionFactor &&
+      `${formatNumber(portionFactor, 2)} ${portionFactor > 1 ? 'portions' : 'portion'}`,
+    alternativeId && 'Alternative',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
