@@ -25,6 +25,10 @@ const patientTabRoutes: RouteObject[] = [
     path: 'journal',
     lazy: { Component: async () => (await import('./features/journal/journal-tab')).JournalTab },
   },
+  {
+    path: 'messages',
+    lazy: { Component: async () => (await import('./features/messages/messages-tab')).MessagesTab },
+  },
 ];
 
 const adminRoutes: RouteObject[] = [

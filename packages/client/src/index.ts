@@ -11,13 +11,9 @@ export {
 export { ChatConnection } from './chat/chat-connection';
 export type { ChatHistory } from './chat/chat-history';
 export type { ChatOutbox } from './chat/chat-outbox';
+export { createChatThread, restoreUnsentMessages, type ChatThread } from './chat/chat-thread';
 export {
-  createChatThread,
-  getUnsentMessages,
-  restoreUnsentMessages,
-  type ChatThread,
-} from './chat/chat-thread';
-export {
+  EMPTY_DRAFT,
   unsentMessagesSchema,
   type OutgoingMessage,
   type UnsentMessages,

@@ -20,6 +20,8 @@ import { staffApi } from './staff-api';
 type PatientMutation<Input = void> = UseMutationResult<Patient, Error, Input>;
 
 export const patientKeys = {
+  /** The prefix of every query about one patient. Her id follows it. */
+  all: ['patients'] as const,
   lists: ['patient-lists'] as const,
   detail: (patientId: string) => ['patients', patientId, 'detail'] as const,
 };

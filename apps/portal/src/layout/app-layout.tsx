@@ -2,6 +2,7 @@ import { Notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
 
+import { useLiveUpdates } from '../api/use-live-updates';
 import { IdleSignOut } from '../features/session/idle-sign-out';
 import { AppHeader } from './app-header';
 import classes from './app-layout.module.css';
@@ -10,6 +11,7 @@ import { OfflineBanner } from './offline-banner';
 /** The frame of every signed-in page. */
 export function AppLayout(): ReactNode {
   const isNavigating = useNavigation().state !== 'idle';
+  useLiveUpdates();
   return (
     <div className={classes.layout}>
       <a href="#main" className={classes.skipLink}>

@@ -4,10 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api-error';
 import type { ChatConnection } from './chat-connection';
 import type { ChatOutbox } from './chat-outbox';
-import type { MessageContent, MessageDraft } from './unsent-messages';
+import { EMPTY_DRAFT, type MessageContent, type MessageDraft } from './unsent-messages';
 
 const TYPING_INTERVAL_MS = 2_500;
-const EMPTY_DRAFT: MessageDraft = { text: '', photo: null, isSendRequested: false };
 
 export type PhotoError = 'too_large' | 'too_many_pixels' | 'not_image' | 'upload_failed';
 

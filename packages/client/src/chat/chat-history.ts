@@ -46,11 +46,11 @@ export class ChatHistory {
     latestStatus: 'idle',
     olderStatus: 'idle',
   }));
+  isVisible = false;
 
   private readonly options: ChatHistoryOptions;
   // A receipt can arrive before the page that holds its message, so each side's latest is kept.
   private readonly receipts = new Map<ConversationSide, ReadReceipt>();
-  private isVisible = false;
 
   constructor(options: ChatHistoryOptions) {
     this.options = options;

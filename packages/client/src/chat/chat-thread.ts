@@ -32,10 +32,6 @@ export function createChatThread(
   return { history, outbox, composer, typingIndicator };
 }
 
-export function getUnsentMessages({ composer, outbox }: ChatThread): UnsentMessages {
-  return { draft: composer.store.getState().draft, ...outbox.store.getState() };
-}
-
 /** Call this before the connection starts, so that `session.ready` resends the messages. */
 export function restoreUnsentMessages(
   { composer, outbox }: ChatThread,

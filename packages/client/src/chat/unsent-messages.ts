@@ -10,6 +10,8 @@ const messageDraftSchema = messageContentSchema.extend({
 });
 export type MessageDraft = z.infer<typeof messageDraftSchema>;
 
+export const EMPTY_DRAFT: MessageDraft = { text: '', photo: null, isSendRequested: false };
+
 /** A message that left the input and that the server has not acknowledged. */
 const outgoingMessageSchema = messageContentSchema.extend({
   id: idSchema,

@@ -1,1 +1,2 @@
+export * from './message-dates';
 export * from './message-rows';
