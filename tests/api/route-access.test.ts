@@ -50,13 +50,19 @@ test('the guard rejects a route that declares no access rule', async () => {
   );
 });
 
-test('only sign-in and health checks are public', () => {
+test('only sign-in, health checks and app associations are public', () => {
   expect(listRouteNames('public')).toEqual([
+    'GET /.well-known/apple-app-site-association',
+    'GET /.well-known/assetlinks.json',
     'GET /system/live',
     'GET /system/ready',
     'POST /auth/patient/codes',
+    'POST /auth/patient/passkey-challenges',
+    'POST /auth/patient/passkey-sessions',
     'POST /auth/patient/sessions',
     'POST /auth/staff/codes',
+    'POST /auth/staff/passkey-challenges',
+    'POST /auth/staff/passkey-sessions',
     'POST /auth/staff/sessions',
   ]);
 });

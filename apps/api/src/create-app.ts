@@ -23,7 +23,7 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   app.set('trust proxy', config.TRUST_PROXY_HOPS);
   // API responses are never cached, so hashing them is unnecessary.
   app.set('etag', false);
-  app.setGlobalPrefix('v1');
+  app.setGlobalPrefix('v1', { exclude: ['.well-known/:fileName'] });
   app.use(createRequestLogger(logger), createSecurityHeaders(config), compression());
   app.use('/v1', createApiMiddleware());
   app.useGlobalFilters(new ErrorFilter(logger));

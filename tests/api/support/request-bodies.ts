@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   buildJournalEntry,
   buildLogEntry,
@@ -15,7 +17,12 @@ export function buildRequestBody({ method, path }) {
     items: [{ ...buildPlanItem(), dayOffset: 0 }],
   };
   const range = { fromDate: getClinicDate(), toDate: getClinicDate() };
+  const passkey = { name: 'Phone', challengeId: randomUUID(), credential: { id: 'AAAA' } };
   const bodies = {
+    'POST /auth/patient/passkey-sessions': passkey,
+    'POST /auth/staff/passkey-sessions': passkey,
+    'POST /me/passkeys': passkey,
+    'POST /account/passkeys': passkey,
     'POST /auth/patient/codes': account,
     'POST /auth/staff/codes': account,
     'POST /auth/patient/sessions': { email: account.email, code: 'AAAAAAAA' },

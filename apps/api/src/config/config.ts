@@ -11,6 +11,12 @@ function isSecureUrl(value: string): boolean {
   return url.protocol === 'https:' || LOOPBACK_HOSTNAMES.includes(url.hostname);
 }
 
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons');
+
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -25,6 +31,13 @@ const configSchema = z.object({
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   IOS_BUNDLE_ID: z.string().optional(),
+  IOS_TEAM_ID: z.string().optional(),
+  ANDROID_PACKAGE_NAME: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(fingerprintSchema))
+    .default([]),
 });
 export type Config = z.infer<typeof configSchema>;
 

@@ -16,6 +16,6 @@ export const Access = Reflector.createDecorator<AccessRule>();
 
 /** Injects the `PatientPrincipal` or `StaffPrincipal` that the route's rule admitted. */
 export const Principal = createParamDecorator(
-  (_data: unknown, context: ExecutionContext) =>
+  (_data: unknown, context) =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().principal,
 );

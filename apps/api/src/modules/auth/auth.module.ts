@@ -3,6 +3,7 @@ import { ThrottlerModule } from '@nestjs/throttler';
 import { MINUTE_MS } from '@sorrel/domain';
 
 import { MailModule } from '../mail/mail.module';
+import { PasskeysModule } from '../passkeys/passkeys.module';
 import { SessionsModule } from '../sessions/sessions.module';
 import { AuthService } from './auth.service';
 import { PatientAuthController } from './patient-auth.controller';
@@ -13,7 +14,12 @@ import { StaffAuthController } from './staff-auth.controller';
 const SIGN_IN_RATE_LIMIT = { limit: 60, ttl: MINUTE_MS };
 
 @Module({
-  imports: [ThrottlerModule.forRoot([SIGN_IN_RATE_LIMIT]), MailModule, SessionsModule],
+  imports: [
+    ThrottlerModule.forRoot([SIGN_IN_RATE_LIMIT]),
+    MailModule,
+    PasskeysModule,
+    SessionsModule,
+  ],
   controllers: [PatientAuthController, StaffAuthController],
   providers: [AuthService, SignInCodesService],
   exports: [SignInCodesService],

@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import type { CodeSignIn } from '@sorrel/contracts';
+import type { CodeSignIn, PasskeySignIn } from '@sorrel/contracts';
 import { MINUTE_MS } from '@sorrel/domain';
 
 import { ApiException } from '../../common/api-exception';
@@ -8,6 +8,7 @@ import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { DATABASE, type Database } from '../../database/database';
 import { renderSignInMail } from '../mail/mail-templates';
 import { MailService } from '../mail/mail.service';
+import { PasskeyAssertionsService } from '../passkeys/passkey-assertions.service';
 import type { AccountType } from '../sessions/principals';
 import { SessionsService } from '../sessions/sessions.service';
 import { lockAccount } from './lock-account';
@@ -20,6 +21,7 @@ export class AuthService {
   constructor(
     @Inject(DATABASE) private readonly database: Database,
     @Inject(CLOCK) private readonly clock: Clock,
+    private readonly assertionsService: PasskeyAssertionsService,
     private readonly backgroundTasks: BackgroundTasks,
     private readonly codesService: SignInCodesService,
     private readonly mailService: MailService,
@@ -34,7 +36,12 @@ export class AuthService {
   /** Returns the session token. */
   async signInWithCode(accountType: AccountType, { email, code }: CodeSignIn): Promise<string> {
     const token = await this.database.transaction(async (transaction) => {
-      const account = await lockAccount(transaction, accountType, email, getTimestamp(this.clock));
+      const account = await lockAccount(
+        transaction,
+        accountType,
+        { email },
+        getTimestamp(this.clock),
+      );
       const isValid =
         account && (await this.codesService.redeemCode(transaction, account.id, code));
       return isValid
@@ -47,9 +54,33 @@ export class AuthService {
     return token;
   }
 
+  /** Returns the session token. */
+  async signInWithPasskey(accountType: AccountType, input: PasskeySignIn): Promise<string> {
+    const exception = new ApiException('sign_in_failed', 'credential is not a valid assertion');
+    const assertion = await this.assertionsService.verifyAssertion(input);
+    if (!assertion) throw exception;
+    return this.database.transaction(async (transaction) => {
+      const account = await lockAccount(
+        transaction,
+        accountType,
+        { id: assertion.accountId },
+        getTimestamp(this.clock),
+      );
+      if (!account || !(await this.assertionsService.recordUse(transaction, assertion))) {
+        throw exception;
+      }
+      return this.sessionsService.createSession(transaction, accountType, account.id);
+    });
+  }
+
   private async sendCode(accountType: AccountType, email: string): Promise<void> {
     const mail = await this.database.transaction(async (transaction) => {
-      const account = await lockAccount(transaction, accountType, email, getTimestamp(this.clock));
+      const account = await lockAccount(
+        transaction,
+        accountType,
+        { email },
+        getTimestamp(this.clock),
+      );
       if (!account) return null;
       const code = await this.codesService.issueCode(
         transaction,

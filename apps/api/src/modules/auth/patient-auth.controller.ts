@@ -3,12 +3,16 @@ import { ThrottlerGuard } from '@nestjs/throttler';
 import {
   codeRequestSchema,
   codeSignInSchema,
+  passkeySignInSchema,
   type CodeRequest,
   type CodeSignIn,
+  type PasskeyChallenge,
+  type PasskeySignIn,
   type PatientSession,
 } from '@sorrel/contracts';
 
 import { Access, Principal } from '../access/access.decorators';
+import { PasskeyAssertionsService } from '../passkeys/passkey-assertions.service';
 import { toProfile } from '../profile/to-profile';
 import type { PatientPrincipal } from '../sessions/principals';
 import { SessionsService } from '../sessions/sessions.service';
@@ -17,6 +21,7 @@ import { AuthService } from './auth.service';
 @Controller('auth/patient')
 export class PatientAuthController {
   constructor(
+    private readonly assertionsService: PasskeyAssertionsService,
     private readonly authService: AuthService,
     private readonly sessionsService: SessionsService,
   ) {}
@@ -32,9 +37,26 @@ export class PatientAuthController {
   @Post('sessions')
   @Access('public')
   @UseGuards(ThrottlerGuard)
-  async signIn(@Body({ schema: codeSignInSchema }) body: CodeSignIn): Promise<PatientSession> {
-    const token = await this.authService.signInWithCode('patient', body);
-    return { token, profile: toProfile(await this.sessionsService.authenticatePatient(token)) };
+  async signInWithCode(
+    @Body({ schema: codeSignInSchema }) body: CodeSignIn,
+  ): Promise<PatientSession> {
+    return this.startSession(await this.authService.signInWithCode('patient', body));
+  }
+
+  @Post('passkey-challenges')
+  @Access('public')
+  @UseGuards(ThrottlerGuard)
+  createChallenge(): Promise<PasskeyChallenge> {
+    return this.assertionsService.createChallenge();
+  }
+
+  @Post('passkey-sessions')
+  @Access('public')
+  @UseGuards(ThrottlerGuard)
+  async signInWithPasskey(
+    @Body({ schema: passkeySignInSchema }) body: PasskeySignIn,
+  ): Promise<PatientSession> {
+    return this.startSession(await this.authService.signInWithPasskey('patient', body));
   }
 
   @Delete('sessions/current')
@@ -42,5 +64,9 @@ export class PatientAuthController {
   @HttpCode(HttpStatus.NO_CONTENT)
   signOut(@Principal() { patient, sessionId }: PatientPrincipal): Promise<void> {
     return this.sessionsService.deleteSession(patient.id, sessionId);
+  }
+
+  private async startSession(token: string): Promise<PatientSession> {
+    return { token, profile: toProfile(await this.sessionsService.authenticatePatient(token)) };
   }
 }

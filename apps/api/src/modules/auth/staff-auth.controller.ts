@@ -14,14 +14,18 @@ import { ThrottlerGuard } from '@nestjs/throttler';
 import {
   codeRequestSchema,
   codeSignInSchema,
+  passkeySignInSchema,
   type CodeRequest,
   type CodeSignIn,
+  type PasskeyChallenge,
+  type PasskeySignIn,
   type StaffSession,
 } from '@sorrel/contracts';
 import type { Response } from 'express';
 
 import { CONFIG, type Config } from '../../config/config';
 import { Access, Principal } from '../access/access.decorators';
+import { PasskeyAssertionsService } from '../passkeys/passkey-assertions.service';
 import type { StaffPrincipal } from '../sessions/principals';
 import { clearSessionCookie, setSessionCookie } from '../sessions/session-cookie';
 import { SessionsService } from '../sessions/sessions.service';
@@ -31,6 +35,7 @@ import { AuthService } from './auth.service';
 export class StaffAuthController {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
+    private readonly assertionsService: PasskeyAssertionsService,
     private readonly authService: AuthService,
     private readonly sessionsService: SessionsService,
   ) {}
@@ -46,13 +51,28 @@ export class StaffAuthController {
   @Post('sessions')
   @Access('public')
   @UseGuards(ThrottlerGuard)
-  async signIn(
+  async signInWithCode(
     @Body({ schema: codeSignInSchema }) body: CodeSignIn,
     @Res({ passthrough: true }) response: Response,
   ): Promise<StaffSession> {
-    const token = await this.authService.signInWithCode('staff', body);
-    setSessionCookie(response, this.config, token);
-    return this.getSession(await this.sessionsService.authenticateStaff(token));
+    return this.startSession(await this.authService.signInWithCode('staff', body), response);
+  }
+
+  @Post('passkey-challenges')
+  @Access('public')
+  @UseGuards(ThrottlerGuard)
+  createChallenge(): Promise<PasskeyChallenge> {
+    return this.assertionsService.createChallenge();
+  }
+
+  @Post('passkey-sessions')
+  @Access('public')
+  @UseGuards(ThrottlerGuard)
+  async signInWithPasskey(
+    @Body({ schema: passkeySignInSchema }) body: PasskeySignIn,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<StaffSession> {
+    return this.startSession(await this.authService.signInWithPasskey('staff', body), response);
   }
 
   @Get('sessions/current')
@@ -70,5 +90,10 @@ export class StaffAuthController {
   ): Promise<void> {
     await this.sessionsService.deleteSession(staff.id, sessionId);
     clearSessionCookie(response, this.config);
+  }
+
+  private async startSession(token: string, response: Response): Promise<StaffSession> {
+    setSessionCookie(response, this.config, token);
+    return this.getSession(await this.sessionsService.authenticateStaff(token));
   }
 }

@@ -17,3 +17,11 @@ export const passkeys = pgTable(
   },
   (table) => [index().on(table.accountId)],
 );
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  id: uuid().primaryKey().defaultRandom(),
+  challenge: text().notNull(),
+  /** The account that is enrolling, or null for a sign-in. */
+  accountId: uuid(),
+  expiresAt: isoTimestamp().notNull(),
+});
