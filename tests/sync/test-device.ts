@@ -6,6 +6,7 @@ import { createSessionManager } from '../../apps/mobile/src/store/session-manage
 import { mergeJournalEntries, mergeLogEntries } from '../../apps/mobile/src/sync/merge-records';
 import { createFakeCacheStorage } from '../../dev/fakes/mobile/fake-cache-storage';
 import { createFakeClock } from '../../dev/fakes/mobile/fake-clock';
+import { createFakeHealthStore } from '../../dev/fakes/mobile/fake-health-store';
 import { createFakeNetwork } from '../../dev/fakes/mobile/fake-network';
 import { createFakeSecureStorage } from '../../dev/fakes/mobile/fake-secure-storage';
 import { buildJournalEntry, buildLogEntry } from '../support/builders';
@@ -31,10 +32,12 @@ export async function fetchServerRecords(patient) {
 
 /** The phone's real session and sync code, without screens, on fake storage and network. */
 export async function startDevice(app) {
+  const clock = createFakeClock();
   const adapters = {
     apiUrl: app.url,
     cacheStorage: createFakeCacheStorage(),
-    clock: createFakeClock(),
+    clock,
+    healthStore: createFakeHealthStore(clock),
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(),
   };
@@ -54,6 +57,9 @@ export async function startDevice(app) {
     },
     get actions() {
       return getSession().patientData.actions;
+    },
+    get health() {
+      return getSession().patientData.health;
     },
     get values() {
       return getSession().patientData.values;

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen } from '../../components';
+import { DetailScreen, IconButton } from '../../components';
 import { useSessionActions } from '../../store';
 import { HealthAccessForm } from './health-access-form';
 
@@ -10,7 +11,16 @@ export function HealthOnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { completeOnboarding } = useSessionActions();
   return (
-    <DetailScreen hasBackButton={false}>
+    <DetailScreen
+      hasBackButton={false}
+      headerAction={
+        <IconButton
+          icon="information-circle-outline"
+          label={t('health.privacy.title')}
+          onPress={() => router.navigate('/health-privacy')}
+        />
+      }
+    >
       <HealthAccessForm
         note={t('health.access.note')}
         submitLabel={t('common.continue')}

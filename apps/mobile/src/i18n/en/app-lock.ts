@@ -1,6 +1,6 @@
 export const appLock = {
   title: 'App lock',
-  description: 'Ask for your face, fingerprint or passcode when you open Sorrel',
+  description: 'Unlock with your face, fingerprint or passcode',
   enablePrompt: 'Turn on app lock',
   notEnrolled: 'Set a passcode in your device’s settings first.',
   locked: 'Sorrel is locked',

@@ -14,7 +14,7 @@ export const health = {
     off: 'Manual only',
     denied: 'Manual only. Access is off in {{storeName}}.',
     unavailable: 'Manual only on this device',
-    no_data: 'Manual only for now. No recent data in {{storeName}}, or access is off.',
+    no_data: 'No recent data found. Manual only for now.',
     failed: 'Couldn’t update. Sorrel will try again.',
   },
   access: {

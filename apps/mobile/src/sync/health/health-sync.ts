@@ -30,6 +30,7 @@ export function createHealthSync(context: HealthSyncContext): HealthSync {
   const { api, actions, healthStore, signal } = context;
   const store = createStore<HealthSyncState>(() => ({ availability: 'available', results: {} }));
   const runExclusive = pLimit(1);
+  let queuedSync: Promise<void> | undefined;
 
   function setResult(type: HealthType, result: HealthSyncResult | undefined): void {
     store.setState(({ results }) => ({ results: { ...results, [type]: result } }));
@@ -72,10 +73,13 @@ export function createHealthSync(context: HealthSyncContext): HealthSync {
     if (hasImported) await actions.sync();
   }
 
-  async function sync(): Promise<void> {
-    // A sync that has not started yet will read everything that this one would.
-    if (runExclusive.activeCount > 0 && runExclusive.pendingCount > 0) return;
-    await ignoreError(runExclusive(syncSharedTypes));
+  // Syncs run one at a time, and requests made before one starts share it.
+  function sync(): Promise<void> {
+    queuedSync ??= runExclusive(() => {
+      queuedSync = undefined;
+      return ignoreError(syncSharedTypes());
+    });
+    return queuedSync;
   }
 
   async function startSharing(types: readonly HealthType[]): Promise<HealthType[]> {
