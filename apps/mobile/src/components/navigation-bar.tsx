@@ -14,7 +14,7 @@ interface NavigationBarProps {
   hasBackButton: boolean;
 }
 
-function navigateBack(): void {
+export function navigateBack(): void {
   // A screen that a link or a notification opened has no history.
   if (router.canGoBack()) router.back();
   else router.replace('/');

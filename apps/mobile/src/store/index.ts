@@ -5,5 +5,6 @@ export * from './plan-hooks';
 export * from './record-hooks';
 export * from './session-hooks';
 export { StoreProvider } from './store-provider';
+export * from './summary-hooks';
 export * from './use-on-foreground';
 export * from './use-persisted-value';

@@ -35,6 +35,10 @@ export function getUnitSymbol(quantity: Quantity, unitSystem: UnitSystem): strin
   return UNITS[quantity][unitSystem].symbol;
 }
 
+export function isDecimalUnit(quantity: Quantity, unitSystem: UnitSystem): boolean {
+  return UNITS[quantity][unitSystem].fractionDigits > 0;
+}
+
 export function convertToMetric(value: number, quantity: Quantity, unitSystem: UnitSystem): number {
   const { metricFactor } = UNITS[quantity][unitSystem];
   return roundNumber(value * metricFactor, STORED_FRACTION_DIGITS[quantity]);
@@ -68,8 +72,8 @@ export function parseMeasurementInput(
   quantity: Quantity,
   unitSystem: UnitSystem,
 ): number | null {
-  const isInteger = UNITS[quantity][unitSystem].fractionDigits === 0;
-  const value = isInteger ? parseIntegerInput(text) : parseDecimalInput(text);
+  const parseInput = isDecimalUnit(quantity, unitSystem) ? parseDecimalInput : parseIntegerInput;
+  const value = parseInput(text);
   return value === null ? null : convertToMetric(value, quantity, unitSystem);
 }
 

@@ -5,9 +5,16 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   edit: 'Edit',
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',
+  today: 'Today',
   undo: 'Undo',
 } as const;

@@ -6,6 +6,8 @@ export const errors = {
   notPatient: 'This app is for current clinic patients. Contact your clinic.',
   sessionExpired: 'You were signed out. Sign in again to continue.',
   invalidInput: 'Something you entered wasn’t accepted. Check it and try again.',
+  invalidCharacter: 'This text has a character that can’t be saved. Try retyping it.',
+  textTooLong: 'Use {{max}} characters or fewer.',
   tooLarge: 'This is too large to send.',
   notFound: 'This is no longer available.',
   storage: 'This wasn’t saved. Free up some space on your device and try again.',

@@ -1,0 +1,1 @@
+export { JournalEditorScreen as default } from '../../src/features/journal/journal-editor-screen';

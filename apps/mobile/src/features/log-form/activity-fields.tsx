@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../components';
+import { NumberField } from './number-field';
+import type { LogFormControlProps } from './use-log-form';
+
+export function ActivityFields({ control }: LogFormControlProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="activityName"
+        label={t('logForm.fields.activityName')}
+      />
+      <NumberField control={control} name="activityMinutes" />
+      <NumberField control={control} name="activityKcal" labelNote={t('logForm.optional')} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CompactText, Icon, SegmentedControl, Touchable } from '../../components';
+import { RADIUS, useTheme } from '../../theme';
+import type { LogFormType } from './log-form-values';
+import { LOG_TYPE_ICONS } from './log-type-icons';
+import { rowStyles } from './row-styles';
+
+const TABS = ['food', 'activity', 'body', 'water', 'sleep'] as const;
+
+interface LogTypeTabsProps {
+  type: LogFormType;
+  onChange: (type: LogFormType) => void;
+}
+
+/** Steps have no tab of their own: they are a choice on the Activity tab. */
+export function LogTypeTabs({ type, onChange }: LogTypeTabsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const selectedTab = type === 'steps' ? 'activity' : type;
+  return (
+    <>
+      <View role="tablist" style={rowStyles.row}>
+        {TABS.map((tab) => {
+          const { icon, tone } = LOG_TYPE_ICONS[tab];
+          const isSelected = tab === selectedTab;
+          return (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-label={t(`logs.types.${tab}`)}
+              aria-selected={isSelected}
+              onPress={() => onChange(tab)}
+              style={[
+                styles.tab,
+                { backgroundColor: colors[isSelected ? 'accent' : 'surfaceMuted'] },
+              ]}
+            >
+              <Icon name={icon} size={24} color={isSelected ? 'onAccent' : tone} />
+              <CompactText
+                variant="label"
+                weight="semibold"
+                color={isSelected ? 'onAccent' : 'textPrimary'}
+              >
+                {t(`logs.types.${tab}`)}
+              </CompactText>
+            </Touchable>
+          );
+        })}
+      </View>
+      {selectedTab === 'activity' && (
+        <SegmentedControl
+          label={t('logForm.activityKind')}
+          options={[
+            { value: 'activity', label: t('logForm.workout') },
+            { value: 'steps', label: t('logs.types.steps') },
+          ]}
+          value={type}
+          onChange={onChange}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 64,
+    borderRadius: RADIUS.input,
+  },
+});

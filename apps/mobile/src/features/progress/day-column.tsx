@@ -1,0 +1,75 @@
+import { formatDate, type MetricPoint } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CompactText, Touchable } from '../../components';
+import { RADIUS, SPACING, useTheme, type Tone } from '../../theme';
+import { PLOT_HEIGHT } from './chart-geometry';
+
+interface DayColumnProps {
+  point: MetricPoint;
+  tone: Tone;
+  isSelected: boolean;
+  isLabeled: boolean;
+  onPress: () => void;
+}
+
+/** One day's touch area over the plot, with its labels where the column is wide enough. */
+export function DayColumn({
+  point,
+  tone,
+  isSelected,
+  isLabeled,
+  onPress,
+}: DayColumnProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable testID={`chart-day-${point.date}`} onPress={onPress} style={styles.column}>
+      {isLabeled && (
+        <>
+          <View style={styles.plotArea}>
+            {point.value === null && (
+              <CompactText
+                variant="caption"
+                weight="regular"
+                color="textSecondary"
+                align="center"
+                numberOfLines={2}
+                style={styles.noData}
+              >
+                {t('progress.noData')}
+              </CompactText>
+            )}
+          </View>
+          <View style={[styles.date, isSelected && { backgroundColor: colors[tone] }]}>
+            {(['weekday', 'day'] as const).map((dateStyle) => (
+              <CompactText
+                key={dateStyle}
+                variant="small"
+                weight={isSelected ? 'semibold' : 'regular'}
+                color={isSelected ? 'surface' : 'textSecondary'}
+              >
+                {formatDate(point.date, dateStyle)}
+              </CompactText>
+            ))}
+          </View>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignItems: 'center', minHeight: PLOT_HEIGHT },
+  plotArea: { justifyContent: 'flex-end', height: PLOT_HEIGHT, paddingBottom: SPACING.lg },
+  noData: { maxWidth: 36 },
+  date: {
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 44,
+    paddingVertical: 2,
+    borderRadius: RADIUS.cell,
+  },
+});

@@ -1,0 +1,88 @@
+import type { CalendarDate } from '@sorrel/contracts';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  formatDate,
+  type MetricPoint,
+  type MetricSeries,
+} from '@sorrel/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../../theme';
+import { DateAxis, VALUE_AXIS_WIDTH, ValueAxis } from './chart-axes';
+import { createChartScale } from './chart-geometry';
+import { ChartPlot } from './chart-plot';
+import { DayColumn } from './day-column';
+import { describePoint } from './describe-point';
+
+interface MetricChartProps {
+  /** The accessible name. */
+  label: string;
+  series: MetricSeries;
+  tone: Tone;
+  selectedPoint: MetricPoint;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+/** Screen readers get one adjustable control that steps through the days, not a stop per day. */
+export function MetricChart({
+  label,
+  series,
+  tone,
+  selectedPoint,
+  onSelectDate,
+}: MetricChartProps): ReactElement {
+  const [plotWidth, setPlotWidth] = useState(0);
+  const { points, chartType } = series;
+  const scale = createChartScale(series, plotWidth);
+  const hasDayLabels = points.length <= DAYS_PER_WEEK;
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={`${formatDate(selectedPoint.date, 'long')}: ${describePoint(selectedPoint, chartType)}`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onSelectDate(addDays(selectedPoint.date, nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+    >
+      <View aria-hidden>
+        <ValueAxis scale={scale} />
+        <View
+          onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
+          style={styles.plot}
+        >
+          <View style={StyleSheet.absoluteFill}>
+            <ChartPlot
+              series={series}
+              scale={scale}
+              tone={tone}
+              selectedIndex={points.indexOf(selectedPoint)}
+              hasCursor={!hasDayLabels}
+            />
+          </View>
+          <View style={styles.columns}>
+            {points.map((point) => (
+              <DayColumn
+                key={point.date}
+                point={point}
+                tone={tone}
+                isSelected={point === selectedPoint}
+                isLabeled={hasDayLabels}
+                onPress={() => onSelectDate(point.date)}
+              />
+            ))}
+          </View>
+          {!hasDayLabels && <DateAxis points={points} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { marginLeft: VALUE_AXIS_WIDTH },
+  columns: { flexDirection: 'row' },
+});

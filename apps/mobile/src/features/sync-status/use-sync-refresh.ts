@@ -1,0 +1,16 @@
+import { useState } from 'react';
+
+import { usePatientActions } from '../../store';
+
+/** The props of a `RefreshControl` that sends pending records and pulls changes. */
+export function useSyncRefresh(): { refreshing: boolean; onRefresh: () => void } {
+  const { sync } = usePatientActions();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  return {
+    refreshing: isRefreshing,
+    onRefresh: () => {
+      setIsRefreshing(true);
+      void sync().then(() => setIsRefreshing(false));
+    },
+  };
+}

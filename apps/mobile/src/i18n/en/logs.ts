@@ -1,0 +1,22 @@
+export const logs = {
+  types: {
+    food: 'Food',
+    activity: 'Activity',
+    body: 'Body',
+    water: 'Water',
+    sleep: 'Sleep',
+    steps: 'Steps',
+    active_energy: 'Active calories',
+  },
+  sources: { plan: 'From your plan', health: 'From your health data, read-only' },
+  loggedToday: 'Logged today',
+  loggedOnDate: 'Logged on {{date}}',
+  seeAll: 'See all {{count}}',
+  seeFewer: 'See fewer',
+  empty: 'Nothing logged yet. Tap + to add food, activity, water, sleep or a measurement.',
+  editHint: 'Opens the entry to edit or delete',
+  deleteEntry: 'Delete entry',
+  deleteTitle: 'Delete this entry?',
+  deleteMessage: '{{title}} ({{values}}) will be removed for you and your care team.',
+  deleted: 'Entry deleted',
+} as const;
