@@ -10,7 +10,7 @@ function createProject(platform, { watchPlugins, ...preset }) {
     displayName: platform,
     roots: ['<rootDir>/apps/mobile/src', '<rootDir>/tests/mobile'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    testEnvironment: '<rootDir>/tests/mobile/support/test-environment.js',
+    testEnvironment: '<rootDir>/tests/mobile/support/test-environment.mjs',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/mobile/support/native-mocks.ts'],

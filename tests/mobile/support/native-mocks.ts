@@ -14,9 +14,14 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+// The real createURL reads the scheme from the native build's manifest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `sorrel://${path}`,
+  addEventListener: () => ({ remove: jest.fn() }),
+}));
+
 // require.context exists only in Metro.
-jest.mock('../../../apps/mobile/src/route-context', () => jest.requireActual('./route-context'), {
-  virtual: true,
-});
+jest.mock('../../../apps/mobile/src/route-context', () => jest.requireActual('./route-context'));
 
 globalThis.WebSocket = globalThis.NodeWebSocket;

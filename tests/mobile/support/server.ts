@@ -6,5 +6,5 @@ export function setUpServer(environment = {}) {
   beforeAll(async () => {
     Object.assign(server, await globalThis.startTestServer(environment));
   });
-  afterAll(() => server.stop());
+  afterAll(() => server.stop?.());
 }

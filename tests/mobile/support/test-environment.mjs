@@ -1,6 +1,11 @@
+import http from 'node:http';
+
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import { tsImport } from 'tsx/esm/api';
 import { WebSocket } from 'ws';
+
+// A long render blocks the event loop, and a pooled socket may have been closed meanwhile.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 let testServerModule;
 
