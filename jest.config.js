@@ -16,9 +16,9 @@ function createProject(platform, { watchPlugins, ...preset }) {
     setupFilesAfterEnv: ['<rootDir>/tests/mobile/support/native-mocks.ts'],
     // Jest has no working XMLHttpRequest, so requests go through Node's HTTP client.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': 'axios/dist/node/axios.cjs' },
-    // @formatjs ships only ES modules.
+    // @formatjs ships ES modules, and @gorhom has worklets that Babel must compile.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('|expo|', '|expo|@formatjs|'),
+      pattern.replace('|expo|', '|expo|@formatjs|@gorhom|'),
     ),
     transform: {
       ...preset.transform,

@@ -1,5 +1,62 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { foregroundApp, launchApp, launchSignedIn, restartApp, server, setUpServer } from './support';
+
+import {
+  foregroundApp,
+  launchSignedIn,
+  restartApp,
+  server,
+  setAppState,
+  setOnline,
+  setUpServer,
+} from './support';
+
+const PULL_REQUEST = 'GET /me/changes';
+
 setUpServer();
-test('welcome', async () => { await launchApp(); await screen.findByText('I have an invitation'); });
-test('in', async () => { const d = await launchSignedIn(await server.createPatient()); await screen.findAllByText('Today'); expect(d.network.requests).toEqual(['GET /me/changes']); await restartApp(d); await screen.findAllByText('Today'); await foregroundApp(); await waitFor(()=>expect(d.network.requests).toHaveLength(3)); });
+
+let patient;
+let device;
+
+beforeEach(async () => {
+  patient = await server.createPatient();
+  device = await launchSignedIn(patient);
+  device.network.requests.length = 0;
+});
+
+test('opening Today makes exactly one request', async () => {
+  await restartApp(device);
+
+  await screen.findAllByText('Today');
+
+  await waitFor(() => expect(device.network.requests).toEqual([PULL_REQUEST]));
+});
+
+test('returning to the foreground pulls changes', async () => {
+  await foregroundApp();
+
+  await waitFor(() => expect(device.network.requests).toEqual([PULL_REQUEST]));
+});
+
+test('closing a system prompt does not pull changes', async () => {
+  await setAppState('inactive');
+  await setAppState('active');
+
+  expect(device.network.requests).toEqual([]);
+});
+
+test('reconnecting pulls changes', async () => {
+  await setOnline(device, false);
+  await setOnline(device, true);
+
+  await waitFor(() => expect(device.network.requests).toEqual([PULL_REQUEST]));
+});
+
+test('returning to the foreground in another time zone reports it', async () => {
+  device.clock.setTimeZone('Europe/Berlin');
+
+  await foregroundApp();
+
+  await waitFor(async () => {
+    expect(await patient.api.getProfile()).toMatchObject({ timeZone: 'Europe/Berlin' });
+  });
+});

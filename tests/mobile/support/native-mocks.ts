@@ -25,3 +25,9 @@ jest.mock('expo-linking', () => ({
 jest.mock('../../../apps/mobile/src/route-context', () => jest.requireActual('./route-context'));
 
 globalThis.WebSocket = globalThis.NodeWebSocket;
+
+// The bottom sheet looks for a native view, which the test renderer never creates.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") printWarning(message, ...details);
+};
