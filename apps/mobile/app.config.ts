@@ -60,6 +60,15 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: 'Sorrel uses Face ID to unlock the app when you turn on app lock.' },
     ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Sorrel sends the photos that you choose to your care team.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#8E1F52' }],
     './plugins/with-recents-screenshot-disabled',
   ],
 };

@@ -27,7 +27,7 @@ async function openPatientThread() {
   const connection = new ChatConnection({
     baseUrl: server.url,
     getToken: () => patient.token,
-    onSessionError: (error) => expect.unreachable(error.message),
+    onSessionError: (reason) => expect.unreachable(`The session ended with ${reason}`),
   });
   const { composer, history, outbox } = createChatThread({
     ...patient.api,

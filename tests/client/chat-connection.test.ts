@@ -18,7 +18,7 @@ describe('ChatConnection', () => {
 
     connection.start();
 
-    await expect.poll(() => onSessionError.mock.lastCall?.[0].reason).toBe('session_expired');
+    await expect.poll(() => onSessionError).toHaveBeenCalledWith('session_expired');
     expect(connection.statusStore.getState()).toBe('stopped');
   });
 

@@ -5,6 +5,8 @@ import { createFakeClock, type FakeClock } from './fake-clock';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeHealthStore, type FakeHealthStore } from './fake-health-store';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
+import { createFakePhotoPicker, type FakePhotoPicker } from './fake-photo-picker';
+import { createFakePushNotifications, type FakePushNotifications } from './fake-push-notifications';
 import { createFakeSecureStorage, type FakeSecureStorage } from './fake-secure-storage';
 
 export interface FakeAdapters extends DeviceAdapters {
@@ -13,6 +15,8 @@ export interface FakeAdapters extends DeviceAdapters {
   clock: FakeClock;
   healthStore: FakeHealthStore;
   network: FakeNetwork;
+  photoPicker: FakePhotoPicker;
+  pushNotifications: FakePushNotifications;
   secureStorage: FakeSecureStorage;
 }
 
@@ -26,6 +30,8 @@ export function createFakeAdapters({ apiUrl }: { apiUrl: string }): FakeAdapters
     DateTimePicker: FakeDateTimePicker,
     healthStore: createFakeHealthStore(clock),
     network: createFakeNetwork(),
+    photoPicker: createFakePhotoPicker(),
+    pushNotifications: createFakePushNotifications(),
     secureStorage: createFakeSecureStorage(),
   };
 }

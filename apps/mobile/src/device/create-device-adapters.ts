@@ -9,6 +9,8 @@ import type { DeviceAdapters } from './device-adapters';
 import { healthConnectStore } from './health-store/health-connect-store';
 import { healthKitStore } from './health-store/healthkit-store';
 import { createNativeNetwork } from './network/native-network';
+import { nativePhotoPicker } from './photo-picker/native-photo-picker';
+import { nativePushNotifications } from './push-notifications/native-push-notifications';
 import { createNativeSecureStorage } from './secure-storage/native-secure-storage';
 
 export function createDeviceAdapters(): DeviceAdapters {
@@ -22,6 +24,8 @@ export function createDeviceAdapters(): DeviceAdapters {
     DateTimePicker: NativeDateTimePicker,
     healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     network: createNativeNetwork(apiUrl),
+    photoPicker: nativePhotoPicker,
+    pushNotifications: nativePushNotifications,
     secureStorage,
   };
 }

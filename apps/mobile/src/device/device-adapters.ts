@@ -4,6 +4,8 @@ import type { Clock } from './clock/clock';
 import type { DateTimePicker } from './date-time-picker/date-time-picker';
 import type { HealthStore } from './health-store/health-store';
 import type { Network } from './network/network';
+import type { PhotoPicker } from './photo-picker/photo-picker';
+import type { PushNotifications } from './push-notifications/push-notifications';
 import type { SecureStorage } from './secure-storage/secure-storage';
 
 /** Everything that the app takes from the device. The entry point passes it to `createApp`. */
@@ -16,5 +18,7 @@ export interface DeviceAdapters {
   DateTimePicker: DateTimePicker;
   healthStore: HealthStore;
   network: Network;
+  photoPicker: PhotoPicker;
+  pushNotifications: PushNotifications;
   secureStorage: SecureStorage;
 }

@@ -6,5 +6,6 @@ export * from './record-hooks';
 export * from './session-hooks';
 export { StoreProvider } from './store-provider';
 export * from './summary-hooks';
+export * from './use-is-in-foreground';
 export * from './use-on-foreground';
 export * from './use-persisted-value';

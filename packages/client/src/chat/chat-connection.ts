@@ -7,7 +7,6 @@ import {
 } from '@sorrel/contracts';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '../api-error';
 import { getRetryDelayMs } from '../retry-delay';
 
 const DEFAULT_PING_INTERVAL_MS = 25_000;
@@ -21,7 +20,7 @@ export interface ChatConnectionOptions {
   baseUrl: string;
   /** Returns the patient's bearer token. The portal authenticates with its cookie. */
   getToken?: () => string | null;
-  onSessionError: (error: ApiError) => void;
+  onSessionError: (reason: 'session_expired' | 'not_patient') => void;
   pingIntervalMs?: number;
   replyTimeoutMs?: number;
 }
@@ -132,7 +131,7 @@ export class ChatConnection {
   private handleClose({ code, reason }: { code?: number; reason?: string }): void {
     if (code === SESSION_CLOSE_CODE && (reason === 'session_expired' || reason === 'not_patient')) {
       this.stop();
-      this.options.onSessionError(new ApiError(reason, `The socket closed with code ${code}`));
+      this.options.onSessionError(reason);
     } else {
       this.scheduleRetry();
     }

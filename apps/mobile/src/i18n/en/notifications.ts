@@ -1,0 +1,3 @@
+export const notifications = {
+  channelName: 'Care team updates',
+} as const;
