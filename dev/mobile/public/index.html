@@ -26,6 +26,9 @@
         min-width: 0;
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       div:has(> input[role='switch']) {
         width: 51px !important;
         height: 31px !important;

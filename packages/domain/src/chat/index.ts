@@ -1,2 +1,2 @@
-export * from './message-dates';
 export * from './message-rows';
+export * from './read-time';

@@ -1,6 +1,6 @@
 import { Box, Button } from '@mantine/core';
 import type { ChatThread } from '@sorrel/client';
-import { createMessageRows, formatMessageDate, getDateInTimeZone } from '@sorrel/domain';
+import { createMessageRows, formatDate, getDateInTimeZone } from '@sorrel/domain';
 import { Fragment, useEffect, useRef, type ReactNode } from 'react';
 import { IoAlertCircle, IoChatbubble } from 'react-icons/io5';
 import { useStore } from 'zustand';
@@ -12,8 +12,6 @@ import { useSession } from '../session/use-session';
 import { OutgoingMessageItem, StoredMessageItem, TypingItem } from './message-items';
 import classes from './message-list.module.css';
 import { OlderMessagesLoader } from './older-messages-loader';
-
-const DAY_LABELS = { today: 'Today', yesterday: 'Yesterday' };
 
 export function MessageList({ thread }: { thread: ChatThread }): ReactNode {
   const { history, outbox } = thread;
@@ -70,7 +68,7 @@ export function MessageList({ thread }: { thread: ChatThread }): ReactNode {
           <Fragment key={row.message.id}>
             {row.isFirstOfDay && (
               <div className={classes.daySeparator}>
-                {formatMessageDate(row.date, currentDate, DAY_LABELS)}
+                {row.date === currentDate ? 'Today' : formatDate(row.date, 'monthDayYear')}
               </div>
             )}
             <StoredMessageItem row={row} timeZone={timeZone} />
