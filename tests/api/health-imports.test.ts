@@ -141,3 +141,13 @@ test('an imported entry cannot be overwritten as a manual one', async () => {
   await expect(edit).rejects.toMatchObject({ reason: 'forbidden' });
   expect(await listStoredValues()).toEqual([{ count: 4_200 }]);
 });
+
+test('sign-out turns off only the types that its session granted', async () => {
+  const tablet = await app.signInPatient(patient.email);
+  await tablet.api.putHealthConsent('weight', { granted: true });
+
+  await patient.api.signOut();
+
+  const { healthConsents } = await tablet.api.getProfile();
+  expect(healthConsents.filter((consent) => consent.granted)).toMatchObject([{ type: 'weight' }]);
+});

@@ -1,4 +1,4 @@
-import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
+import { createParamDecorator } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { Request } from 'express';
 
@@ -16,6 +16,5 @@ export const Access = Reflector.createDecorator<AccessRule>();
 
 /** Injects the `PatientPrincipal` or `StaffPrincipal` that the route's rule admitted. */
 export const Principal = createParamDecorator(
-  (_data: unknown, context) =>
-    context.switchToHttp().getRequest<AuthenticatedRequest>().principal,
+  (_data: unknown, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().principal,
 );

@@ -62,8 +62,8 @@ export class PatientAuthController {
   @Delete('sessions/current')
   @Access('onboarding')
   @HttpCode(HttpStatus.NO_CONTENT)
-  signOut(@Principal() { patient, sessionId }: PatientPrincipal): Promise<void> {
-    return this.sessionsService.deleteSession(patient.id, sessionId);
+  signOut(@Principal() principal: PatientPrincipal): Promise<void> {
+    return this.sessionsService.deleteSession(principal);
   }
 
   private async startSession(token: string): Promise<PatientSession> {

@@ -85,10 +85,10 @@ export class StaffAuthController {
   @Access('staff')
   @HttpCode(HttpStatus.NO_CONTENT)
   async signOut(
-    @Principal() { staff, sessionId }: StaffPrincipal,
+    @Principal() principal: StaffPrincipal,
     @Res({ passthrough: true }) response: Response,
   ): Promise<void> {
-    await this.sessionsService.deleteSession(staff.id, sessionId);
+    await this.sessionsService.deleteSession(principal);
     clearSessionCookie(response, this.config);
   }
 

@@ -47,7 +47,7 @@ export class PatientStatusService {
         if (lockedPatient.status !== 'inactive') return lockedPatient;
         await this.sessionsService.deleteAccountSessions(transaction, patientId);
         const status = lockedPatient.disclaimerAcceptedAt ? 'active' : 'invited';
-        return updatePatientRow(transaction, patientId, { status });
+        return updatePatientRow(transaction, patientId, { status, healthConsents: {} });
       },
     );
     return loadPatient(this.database, this.clock, patient);

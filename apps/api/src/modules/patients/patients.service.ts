@@ -85,6 +85,7 @@ export class PatientsService {
 
         // The previous address may belong to another person, so all access gained through it ends.
         await this.sessionsService.deleteAccountSessions(transaction, patientId);
+        await updatePatientRow(transaction, patientId, { healthConsents: {} });
         await this.codesService.deleteCodes(transaction, patientId);
         await transaction.delete(passkeys).where(eq(passkeys.accountId, patientId));
         return patient.status === 'invited'

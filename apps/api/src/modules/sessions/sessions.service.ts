@@ -8,6 +8,7 @@ import { ApiException } from '../../common/api-exception';
 import { CLOCK, getTimestamp, HOUR_MS, type Clock } from '../../common/clock';
 import { DATABASE, type Database, type Transaction } from '../../database/database';
 import { clinics } from '../clinic/clinic.table';
+import { revokeHealthConsents } from '../health/revoke-health-consents';
 import { patients } from '../patients/patients.table';
 import { publishEvent } from '../realtime/server-events';
 import { staffMembers } from '../staff/staff.table';
@@ -114,8 +115,11 @@ export class SessionsService {
     return session;
   }
 
-  async deleteSession(accountId: string, sessionId: string): Promise<void> {
+  async deleteSession(principal: PatientPrincipal | StaffPrincipal): Promise<void> {
+    const { sessionId } = principal;
+    const accountId = 'patient' in principal ? principal.patient.id : principal.staff.id;
     await this.database.transaction(async (transaction) => {
+      if ('patient' in principal) await revokeHealthConsents(transaction, accountId, sessionId);
       await transaction.delete(sessions).where(eq(sessions.id, sessionId));
       await publishEvent(transaction, { type: 'account.changed', accountId });
     });
