@@ -80,8 +80,13 @@ export default defineConfig(
     },
   },
   {
-    // Tests and tool configuration are linted but not type-checked.
-    files: ['tests/**', '**/*.test.{ts,tsx}', '**/*.{js,cjs,mjs}', 'apps/{api,portal}/*.config.ts'],
+    // Tests, benchmarks and tool configuration are linted but not type-checked.
+    files: [
+      '{tests,benchmarks}/**',
+      '**/*.test.{ts,tsx}',
+      '**/*.{js,cjs,mjs}',
+      'apps/{api,portal}/*.config.ts',
+    ],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       'no-undef': 'off',

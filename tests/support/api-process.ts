@@ -19,6 +19,7 @@ export async function startApiProcess(environment) {
 
   return {
     url: `http://localhost:${environment.PORT}`,
+    pid: child.pid,
     getOutput: () => output,
     /** Returns the exit code. */
     async stop(signal = 'SIGKILL') {

@@ -46,6 +46,7 @@ export async function startTestServer(extraEnvironment = {}) {
     inbox,
     pushGateway,
     ...(await connectTestClinic({ url, inbox })),
+    getPid: () => apiProcess.pid,
     getOutput: () => apiProcess.getOutput(),
     stopApi: (signal = undefined) => apiProcess.stop(signal),
     async startApi() {
