@@ -12,7 +12,7 @@ export default defineConfig({
       {
         test: {
           name: 'api',
-          include: ['tests/{api,client,sync}/**/*.test.ts'],
+          include: ['tests/{api,client,dev,sync}/**/*.test.ts'],
           globalSetup: 'tests/api/support/global-setup.ts',
           // Each file has its own database and app, so workers can reuse their loaded modules.
           isolate: false,

@@ -10,6 +10,7 @@ import {
 import {
   createExerciseEntry,
   createMealEntry,
+  DAY_MS,
   getEntryTime,
   getInstantInTimeZone,
   MINUTE_MS,
@@ -17,11 +18,12 @@ import {
   type ClockTime,
 } from '@sorrel/domain';
 
-interface HistoryDay {
+import type { SeedTime } from '../seed-time';
+
+interface HistoryDay extends SeedTime {
   date: CalendarDate;
   /** 0 on the first day of the history. Steps and sleep rise with it, and weight falls. */
   dayIndex: number;
-  timeZone: string;
 }
 
 const SLOT_TIMES = {
@@ -96,7 +98,10 @@ function createBodyEntries(day: HistoryDay): LogEntry[] {
 }
 
 function createImportedEntries(day: HistoryDay): LogEntry[] {
-  const stepCount = sampleInteger(day, 'steps', 3_200, 7_400) + day.dayIndex * 28;
+  const elapsedMs =
+    day.now.getTime() - getInstantInTimeZone(day.date, '00:00', day.timeZone).getTime();
+  const fullDayStepCount = sampleInteger(day, 'steps', 3_200, 7_400) + day.dayIndex * 28;
+  const stepCount = Math.round(fullDayStepCount * Math.min(1, elapsedMs / DAY_MS));
   const sleepMin = sampleInteger(day, 'sleep', 310, 420) + Math.round(day.dayIndex / 2);
   return [
     createManualEntry(day, '00:00', 'steps', { count: stepCount }),

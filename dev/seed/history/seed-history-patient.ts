@@ -11,6 +11,7 @@ import { insertPlanVersion } from '../insert-plan-version';
 import { getPastTimestamp, getSeedDate, type SeedTime } from '../seed-time';
 import { createDayEntries } from './create-day-entries';
 import { insertJournal } from './insert-journal';
+import { insertMessages } from './insert-messages';
 
 const patientId = PATIENT_ACCOUNTS.history.id;
 
@@ -48,10 +49,9 @@ async function insertPlanAndLogs(transaction: Transaction, seedTime: SeedTime): 
   const planItems = await insertPlanVersions(transaction, getWeekStart(range.fromDate));
 
   for (const [dayIndex, date] of listDates(range).entries()) {
-    const entries = createDayEntries(
-      { date, dayIndex, timeZone: seedTime.timeZone },
-      planItems,
-    ).filter((entry) => entry.updatedAt <= seedTime.now.toISOString());
+    const entries = createDayEntries({ ...seedTime, date, dayIndex }, planItems).filter(
+      (entry) => entry.updatedAt <= seedTime.now.toISOString(),
+    );
     if (entries.length === 0 || DAY_INDEXES_WITHOUT_ENTRIES.includes(dayIndex)) continue;
 
     const changeSequence = await incrementChangeSequence(transaction, patientId);
@@ -85,6 +85,7 @@ export function seedHistoryPatient(database: Database, seedTime: SeedTime): Prom
 
     await insertPlanAndLogs(transaction, seedTime);
     await insertJournal(transaction, seedTime);
+    await insertMessages(transaction, seedTime);
     return true;
   });
 }
