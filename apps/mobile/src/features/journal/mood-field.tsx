@@ -21,7 +21,7 @@ export function MoodField({ value, error, onChange }: MoodFieldProps): ReactElem
       <View role="radiogroup" style={styles.options}>
         {MOODS.map((mood) => {
           const isSelected = mood.rating === value;
-          const backgroundColor = isSelected ? colors.accent : colors[`${mood.tone}Muted`];
+          const backgroundColor = colors[isSelected ? 'accent' : 'surface'];
           const color = isSelected ? 'onAccent' : mood.tone;
           return (
             <Touchable

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components';
+import { FieldPair } from './field-pair';
 import { NumberField } from './number-field';
 import type { LogFormControlProps } from './use-log-form';
 
@@ -14,8 +15,14 @@ export function ActivityFields({ control }: LogFormControlProps): ReactElement {
         name="activityName"
         label={t('logForm.fields.activityName')}
       />
-      <NumberField control={control} name="activityMinutes" />
-      <NumberField control={control} name="activityKcal" labelNote={t('logForm.optional')} />
+      <FieldPair>
+        <NumberField control={control} name="activityMinutes" />
+        <NumberField
+          control={control}
+          name="activityKcal"
+          placeholder={t('logForm.optionalPlaceholder')}
+        />
+      </FieldPair>
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../theme';
 import { ActivityFields } from './activity-fields';
 import { BodyFields } from './body-fields';
 import { FoodFields } from './food-fields';
@@ -36,11 +38,17 @@ export function LogFormFields({
   const { value: type, onChange } = useController({ control, name: 'type' }).field;
   const TypeFields = FIELDS_BY_TYPE[type];
   return (
-    <>
+    <View style={[styles.fields, !entry && styles.tabbedFields]}>
       {!entry && <LogTypeTabs type={type} onChange={onChange} />}
       {!entry && type === 'water' && <WaterShortcuts onSelect={onWaterShortcut} />}
       <TypeFields control={control} />
       <TimeAndNoteFields control={control} isDateFixed={entry?.source === 'plan'} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  // The height of the tallest tab, so that the tabs do not move when she switches between them.
+  tabbedFields: { minHeight: 440 },
+});

@@ -8,17 +8,14 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { FormTextField, PickerField } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
 import { formatRelativeDate } from '../../i18n';
 import { useCurrentDate, useTimeZone } from '../../store';
-import { SPACING } from '../../theme';
+import { FieldPair } from './field-pair';
 import type { LogFormControlProps } from './use-log-form';
-
-// Fits "Today, 12:24 PM". The two fields stack where they would be narrower.
-const MIN_FIELD_WIDTH = 170;
 
 interface TimeAndNoteFieldsProps extends LogFormControlProps {
   /** An entry from the plan stays on its plan date. */
@@ -28,7 +25,6 @@ interface TimeAndNoteFieldsProps extends LogFormControlProps {
 export function TimeAndNoteFields({ control, isDateFixed }: TimeAndNoteFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useDeviceAdapters();
-  const { fontScale } = useWindowDimensions();
   const currentDate = useCurrentDate();
   const timeZone = useTimeZone();
   const type = useWatch({ control, name: 'type' });
@@ -38,7 +34,6 @@ export function TimeAndNoteFields({ control, isDateFixed }: TimeAndNoteFieldsPro
   const range = isDateFixed
     ? { fromDate: localDate, toDate: localDate }
     : { fromDate: getHistoryStart(currentDate), toDate: currentDate };
-  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
 
   return (
     <DateTimePicker
@@ -51,7 +46,7 @@ export function TimeAndNoteFields({ control, isDateFixed }: TimeAndNoteFieldsPro
       }
     >
       {(togglePicker) => (
-        <View style={styles.row}>
+        <FieldPair>
           <PickerField
             label={t(type === 'sleep' ? 'logForm.wakeTime' : 'logForm.time')}
             value={`${formatRelativeDate(localDate, currentDate, 'monthDay')}, ${formatEntryTime(entryTime)}`}
@@ -60,21 +55,15 @@ export function TimeAndNoteFields({ control, isDateFixed }: TimeAndNoteFieldsPro
               Keyboard.dismiss();
               togglePicker();
             }}
-            style={fieldStyle}
           />
           <FormTextField
             control={control}
             name="note"
             label={t('logForm.fields.note')}
             placeholder={t('logForm.notePlaceholder')}
-            style={fieldStyle}
           />
-        </View>
+        </FieldPair>
       )}
     </DateTimePicker>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.lg },
-});

@@ -1,4 +1,4 @@
-import type { CalendarDate, LogEntry } from '@sorrel/contracts';
+import type { CalendarDate, LogEntry, LogType } from '@sorrel/contracts';
 import { formatDate, formatEntryTime, formatLogValues } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,9 @@ import { LOG_TYPE_ICONS } from '../log-form/log-type-icons';
 import { SyncBadge } from '../sync-status/sync-badge';
 import { getEntryTitle } from './get-entry-title';
 
+/** Imported as one total per day, whose time of day has no meaning. */
+const DAILY_IMPORT_TYPES: readonly LogType[] = ['steps', 'active_energy'];
+
 interface LogEntrySummaryProps {
   entry: LogEntry;
   /** The date of the surrounding list. An entry of another date shows its own. */
@@ -20,11 +23,16 @@ interface LogEntrySummaryProps {
 export function LogEntrySummary({ entry, listDate }: LogEntrySummaryProps): ReactElement {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
-  const { source, localDate, note } = entry;
-  const datePrefix = localDate === listDate ? '' : `${formatDate(localDate, 'monthDay')}, `;
+  const { type, source, localDate, note } = entry;
+  const isDayTotal = source === 'health' && DAILY_IMPORT_TYPES.includes(type);
+  const details = [
+    formatLogValues(entry, unitSystem),
+    localDate !== listDate && formatDate(localDate, 'monthDay'),
+    !isDayTotal && formatEntryTime(entry),
+  ];
   return (
     <View style={styles.summary}>
-      <IconTile {...LOG_TYPE_ICONS[entry.type]} />
+      <IconTile {...LOG_TYPE_ICONS[type]} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
@@ -33,7 +41,7 @@ export function LogEntrySummary({ entry, listDate }: LogEntrySummaryProps): Reac
           <SyncBadge recordId={entry.id} />
         </View>
         <Text variant="label" color="textSecondary">
-          {`${formatLogValues(entry, unitSystem)} · ${datePrefix}${formatEntryTime(entry)}`}
+          {details.filter(Boolean).join(' · ')}
         </Text>
         {note ? (
           <Text variant="label" color="textSecondary" numberOfLines={2}>

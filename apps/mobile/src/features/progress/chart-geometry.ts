@@ -3,7 +3,7 @@ import { roundNumber, type MetricSeries } from '@sorrel/domain';
 export const PLOT_HEIGHT = 164;
 // Leaves room for half of a dot or a tick label at the first and the last tick.
 const PLOT_INSET = 10;
-const MAX_TICK_INTERVAL_COUNT = 4;
+const MAX_TICK_INTERVAL_COUNT = 5;
 // Keeps the axis of a constant measurement from collapsing to one value.
 const MIN_AXIS_SPAN = 2;
 

@@ -10,6 +10,8 @@ const MAX_BAR_WIDTH = 28;
 const MIN_BAR_HEIGHT = 2;
 // Narrower bars are filled, because an outline would leave no interior.
 const MIN_OUTLINED_BAR_WIDTH = 5;
+const MIN_DOT_RADIUS = 1.75;
+const MAX_DOT_RADIUS = 4.5;
 
 interface MarksProps {
   values: (number | null)[];
@@ -34,6 +36,7 @@ function BarMarks({ values, scale, tone, selectedIndex }: MarksProps): (ReactEle
         height={height}
         rx={width / 3}
         fill={colors[isOutlined && index !== selectedIndex ? (`${tone}Muted` as const) : tone]}
+        fillOpacity={isOutlined || index === selectedIndex ? 1 : 0.55}
         stroke={colors[tone]}
         strokeWidth={isOutlined ? 1.25 : 0}
       />
@@ -43,7 +46,7 @@ function BarMarks({ values, scale, tone, selectedIndex }: MarksProps): (ReactEle
 
 function LineMarks({ values, scale, tone, selectedIndex }: MarksProps): ReactElement {
   const { colors } = useTheme();
-  const radius = scale.dayWidth > MAX_BAR_WIDTH ? 4.5 : 2.5;
+  const radius = Math.min(MAX_DOT_RADIUS, MIN_DOT_RADIUS + scale.dayWidth / 6);
   return (
     <>
       <Path d={buildLinePath(values, scale)} fill="none" stroke={colors[tone]} strokeWidth={2} />

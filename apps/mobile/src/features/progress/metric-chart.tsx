@@ -5,8 +5,10 @@ import {
   formatDate,
   type MetricPoint,
   type MetricSeries,
+  type ProgressMetric,
 } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme';
@@ -17,8 +19,7 @@ import { DayColumn } from './day-column';
 import { describePoint } from './describe-point';
 
 interface MetricChartProps {
-  /** The accessible name. */
-  label: string;
+  metric: ProgressMetric;
   series: MetricSeries;
   tone: Tone;
   selectedPoint: MetricPoint;
@@ -27,22 +28,23 @@ interface MetricChartProps {
 
 /** Screen readers get one adjustable control that steps through the days, not a stop per day. */
 export function MetricChart({
-  label,
+  metric,
   series,
   tone,
   selectedPoint,
   onSelectDate,
 }: MetricChartProps): ReactElement {
+  const { t } = useTranslation();
   const [plotWidth, setPlotWidth] = useState(0);
-  const { points, chartType } = series;
+  const { points } = series;
   const scale = createChartScale(series, plotWidth);
   const hasDayLabels = points.length <= DAYS_PER_WEEK;
   return (
     <View
       accessible
       accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={`${formatDate(selectedPoint.date, 'long')}: ${describePoint(selectedPoint, chartType)}`}
+      aria-label={t('progress.chartLabel', { metric: t(`progress.metrics.${metric}`) })}
+      aria-valuetext={`${formatDate(selectedPoint.date, 'long')}: ${describePoint(selectedPoint, metric)}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) =>
         onSelectDate(addDays(selectedPoint.date, nativeEvent.actionName === 'increment' ? 1 : -1))

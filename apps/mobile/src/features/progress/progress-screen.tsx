@@ -60,7 +60,7 @@ export function ProgressScreen(): ReactElement | null {
       date={selectedPoint.date}
       range={range}
       metric={metric}
-      totalText={describePoint(selectedPoint, series.chartType)}
+      totalText={describePoint(selectedPoint, metric)}
       onSelectDate={selectDate}
     />
   );
@@ -83,7 +83,7 @@ export function ProgressScreen(): ReactElement | null {
         />
         <SeriesSummary series={series} targetText={selectedPoint.targetText} />
         <MetricChart
-          label={t('progress.chartLabel', { metric: t(`progress.metrics.${metric}`) })}
+          metric={metric}
           series={series}
           tone={tone}
           selectedPoint={selectedPoint}

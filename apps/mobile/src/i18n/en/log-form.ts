@@ -7,7 +7,7 @@ export const logForm = {
   activityKind: 'Kind of activity',
   workout: 'Exercise',
   optional: 'optional',
-  notePlaceholder: 'Optional',
+  optionalPlaceholder: 'Optional',
   time: 'Time',
   wakeTime: 'Woke up',
   bloodPressure: 'Blood pressure',
