@@ -1,3 +1,4 @@
 export * from './app-state';
+export * from './interactions';
 export * from './launch-app';
 export * from './server';
