@@ -4,6 +4,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   plugins: [react()],
   build: {
+    sourcemap: 'hidden',
     rolldownOptions: {
       output: {
         codeSplitting: {

@@ -1,4 +1,4 @@
-import { replace, type RouteObject } from 'react-router';
+import { Navigate, replace, type RouteObject } from 'react-router';
 
 import { LoadingState } from './components/loading-state';
 import { restoreSession } from './features/session/session-actions';
@@ -11,76 +11,80 @@ const patientTabRoutes: RouteObject[] = [
   { index: true, loader: () => replace('plan') },
   {
     path: 'plan',
-    lazy: { Component: async () => (await import('./features/plan/plan-tab')).PlanTab },
+    lazy: async () => ({ Component: (await import('./features/plan/plan-tab')).PlanTab }),
   },
   {
     path: 'progress',
-    lazy: { Component: async () => (await import('./features/progress/progress-tab')).ProgressTab },
+    lazy: async () => ({
+      Component: (await import('./features/progress/progress-tab')).ProgressTab,
+    }),
   },
   {
     path: 'logs',
-    lazy: { Component: async () => (await import('./features/logs/logs-tab')).LogsTab },
+    lazy: async () => ({ Component: (await import('./features/logs/logs-tab')).LogsTab }),
   },
   {
     path: 'journal',
-    lazy: { Component: async () => (await import('./features/journal/journal-tab')).JournalTab },
+    lazy: async () => ({ Component: (await import('./features/journal/journal-tab')).JournalTab }),
   },
   {
     path: 'messages',
-    lazy: { Component: async () => (await import('./features/messages/messages-tab')).MessagesTab },
+    lazy: async () => ({
+      Component: (await import('./features/messages/messages-tab')).MessagesTab,
+    }),
   },
 ];
 
 const adminRoutes: RouteObject[] = [
   {
     path: 'templates/new',
-    lazy: {
-      Component: async () => (await import('./features/templates/template-editor')).TemplateEditor,
-    },
+    lazy: async () => ({
+      Component: (await import('./features/templates/template-editor')).TemplateEditor,
+    }),
   },
   {
     path: 'staff',
-    lazy: { Component: async () => (await import('./features/staff/staff-page')).StaffPage },
+    lazy: async () => ({ Component: (await import('./features/staff/staff-page')).StaffPage }),
   },
   {
     path: 'audit',
-    lazy: { Component: async () => (await import('./features/audit/audit-page')).AuditPage },
+    lazy: async () => ({ Component: (await import('./features/audit/audit-page')).AuditPage }),
   },
 ];
 
 const pageRoutes: RouteObject[] = [
-  { index: true, loader: () => replace('/patients') },
+  // Unlike a loader, an element redirects only after sign-in, which keeps the first page small.
+  { index: true, element: <Navigate to="/patients" replace /> },
   {
     path: 'account',
-    lazy: { Component: async () => (await import('./features/account/account-page')).AccountPage },
+    lazy: async () => ({
+      Component: (await import('./features/account/account-page')).AccountPage,
+    }),
   },
   {
     path: 'patients',
-    lazy: {
-      Component: async () =>
-        (await import('./features/patients/patient-list-page')).PatientListPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./features/patients/patient-list-page')).PatientListPage,
+    }),
   },
   {
     path: 'patients/:patientId',
-    lazy: {
-      Component: async () =>
-        (await import('./features/patient-detail/patient-layout')).PatientLayout,
-    },
+    lazy: async () => ({
+      Component: (await import('./features/patient-detail/patient-layout')).PatientLayout,
+    }),
     children: patientTabRoutes,
   },
   {
     path: 'templates',
-    lazy: {
-      Component: async () =>
-        (await import('./features/templates/template-list-page')).TemplateListPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./features/templates/template-list-page')).TemplateListPage,
+    }),
   },
   {
     path: 'templates/:templateId',
-    lazy: {
-      Component: async () => (await import('./features/templates/template-page')).TemplatePage,
-    },
+    lazy: async () => ({
+      Component: (await import('./features/templates/template-page')).TemplatePage,
+    }),
   },
   { Component: AdminGuard, children: adminRoutes },
   { path: '*', Component: NotFoundPage },
@@ -93,7 +97,11 @@ export const routes: RouteObject[] = [
     shouldRevalidate: () => false,
     Component: SessionGate,
     HydrateFallback: LoadingState,
-    ErrorBoundary: ErrorPage,
+    errorElement: (
+      <main>
+        <ErrorPage />
+      </main>
+    ),
     // The inner boundary keeps the header on screen when a page fails.
     children: [{ ErrorBoundary: ErrorPage, children: pageRoutes }],
   },

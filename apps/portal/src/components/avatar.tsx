@@ -1,14 +1,10 @@
 import { Center } from '@mantine/core';
+import { getInitials } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 
 import { getToneStyle, type Tone } from '../theme/tones';
 
 const AVATAR_TONES: readonly Tone[] = ['accent', 'activity', 'sleep', 'water', 'food'];
-
-function getInitials(name: string): string {
-  const [first = '', ...others] = name.match(/(?<!\S)\p{L}/gu) ?? [];
-  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
-}
 
 function getNameTone(name: string): Tone {
   const checksum = new TextEncoder().encode(name).reduce((sum, byte) => sum + byte, 0);

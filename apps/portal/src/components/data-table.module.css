@@ -20,7 +20,7 @@
 }
 
 .table th {
-  height: 2.875rem;
+  height: var(--control-height);
   padding: 0;
   color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-sm);

@@ -49,7 +49,6 @@ export function Dialog({
       opened
       centered
       size={width}
-      radius="lg"
       xOffset={24}
       closeOnEscape={!hasNestedDialog}
       trapFocus={!hasNestedDialog}
@@ -57,7 +56,7 @@ export function Dialog({
       onClose={onClose}
     >
       <Modal.Overlay bg="var(--color-overlay)" />
-      <Modal.Content classNames={{ content: classes.content }}>
+      <Modal.Content radius="lg" classNames={{ content: classes.content }}>
         <div className={classes.header}>
           {icon && <IconTile icon={icon} tone={tone} size={52} />}
           <div className={classes.heading}>

@@ -24,7 +24,15 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <Stack align="center" justify="center" flex={1} px="md" py={56} ta="center">
+    <Stack
+      align="center"
+      justify="center"
+      flex={1}
+      px="md"
+      py={56}
+      ta="center"
+      style={{ textWrap: 'balance' }}
+    >
       <IconTile icon={icon} tone={tone} size={60} />
       <Stack gap={4} maw="min(26rem, 100%)">
         <Title order={headingLevel} size="h3">

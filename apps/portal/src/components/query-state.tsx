@@ -11,6 +11,7 @@ import { LoadingState } from './loading-state';
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
     data: Data | undefined;
+    isPlaceholderData?: boolean;
     refetch: () => Promise<unknown>;
   };
   children: (data: Data) => ReactNode;
@@ -24,7 +25,8 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
     </Button>
   );
 
-  if (query.data !== undefined) {
+  // Placeholder data belongs to the previous filters, so it must not stay on screen while offline.
+  if (query.data !== undefined && !(query.isPlaceholderData && query.isPaused)) {
     return (
       <>
         {query.error && (

@@ -10,6 +10,8 @@ interface SchemaFormOptions<Values, Output> {
   initialValues: Values;
   /** Receives the parsed values. A rejection is shown in the form, which keeps its input. */
   onSubmit: (output: Output) => Promise<void> | void;
+  /** Replaces the default message for a failure that belongs to no field. */
+  describeSubmitError?: (error: unknown) => string;
 }
 
 export interface FormSubmission {
@@ -25,6 +27,7 @@ export function useSchemaForm<Values extends Record<string, unknown>, Output>({
   schema,
   initialValues,
   onSubmit,
+  describeSubmitError = (error) => describeError(error).message,
 }: SchemaFormOptions<Values, Output>): UseFormReturnType<Values> & FormSubmission {
   const [submitError, setSubmitError] = useState<string | null>(null);
   const form = useForm<Values>({
@@ -42,10 +45,11 @@ export function useSchemaForm<Values extends Record<string, unknown>, Output>({
     try {
       await onSubmit(schema.parse(values));
     } catch (error) {
-      const { message, fieldMessages } = describeError(error);
+      const { fieldMessages } = describeError(error);
       form.setErrors(fieldMessages);
       focusFirstError(fieldMessages);
-      if (!Object.keys(fieldMessages).some((path) => path in values)) setSubmitError(message);
+      const hasFieldError = Object.keys(fieldMessages).some((path) => path in values);
+      if (!hasFieldError) setSubmitError(describeSubmitError(error));
     }
   }
 

@@ -24,6 +24,10 @@
   border-color: var(--color-divider);
 }
 
+.input {
+  text-overflow: ellipsis;
+}
+
 .input:not([data-variant='unstyled']):focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
@@ -45,6 +49,11 @@
   border-radius: var(--radius-cell);
   font-size: var(--mantine-font-size-md);
   outline-offset: -2px;
+}
+
+.tag {
+  --pill-height-sm: 1.5rem;
+  font-size: 0.875rem;
 }
 
 .segments {

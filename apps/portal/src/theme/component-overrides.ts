@@ -25,6 +25,7 @@ export const componentOverrides: MantineThemeComponents = {
     classNames: { item: classes.option },
   },
   Notification: { classNames: { root: classes.toast, description: classes.toastMessage } },
+  Pill: { classNames: { root: classes.tag } },
   Popover: { defaultProps: { shadow: 'md' } },
   Radio: { defaultProps: { size: 'md' } },
   SegmentedControl: {

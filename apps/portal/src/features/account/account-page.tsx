@@ -2,6 +2,7 @@ import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { Page } from '../../components/page';
+import { PasskeysCard } from './passkeys-card';
 import { ProfileCard } from './profile-card';
 
 export function AccountPage(): ReactNode {
@@ -9,6 +10,7 @@ export function AccountPage(): ReactNode {
     <Page title="Account" description="A clinic admin can change your name or role">
       <Stack maw={720}>
         <ProfileCard />
+        <PasskeysCard />
       </Stack>
     </Page>
   );

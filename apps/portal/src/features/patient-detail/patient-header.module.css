@@ -17,6 +17,13 @@
   overflow-wrap: anywhere;
 }
 
+@media (width < 75em) {
+  .identity {
+    --mantine-h2-font-size: var(--mantine-h3-font-size);
+    --mantine-h2-line-height: var(--mantine-h3-line-height);
+  }
+}
+
 @media print {
   .header {
     display: none;

@@ -35,7 +35,7 @@ export function PatientFilters({ counts }: { counts?: PatientPage['counts'] }): 
           >
             {label}
             {counts && (
-              <Text span ml={6}>
+              <Text span inherit fw={400} ml={6}>
                 {formatNumber(counts[filter])}
               </Text>
             )}

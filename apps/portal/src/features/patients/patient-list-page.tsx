@@ -37,7 +37,7 @@ export function PatientListPage(): ReactNode {
         </Button>
       }
     >
-      <Card pt={20} pb={6}>
+      <Card pt={20} pb={4}>
         <PatientFilters counts={counts} />
         <QueryState query={listQuery}>
           {({ items, nextCursor }) => (

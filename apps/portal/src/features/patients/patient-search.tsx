@@ -16,7 +16,7 @@ export function PatientSearch(): ReactNode {
   return (
     <SearchInput
       label="Search by name or email"
-      flex="1 1 14.5rem"
+      flex="1 1 11rem"
       maw={340}
       value={typedText ?? params.search ?? ''}
       onChange={(text) => {

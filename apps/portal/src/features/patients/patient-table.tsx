@@ -15,11 +15,21 @@ export function PatientTable({ patients, isLoading }: PatientTableProps): ReactN
     <DataTable aria-label="Patients" aria-busy={isLoading}>
       <thead>
         <tr>
-          <SortHeader label="Name" sort="name" width="24.6%" />
-          <SortHeader label="Status" sort="status" width="9.7%" />
-          <SortHeader label="Plan" sort="plan" width="13%" />
-          <SortHeader label="Last log" sort="lastLog" width="13.8%" initialDirection="desc" />
-          <SortHeader label="Unread" sort="unread" width="8.2%" initialDirection="desc" />
+          <SortHeader label="Name" sort="name" width="max(17.25rem, 23vw)" />
+          <SortHeader label="Status" sort="status" width="max(5.5rem, 9vw)" />
+          <SortHeader label="Plan" sort="plan" width="max(7.75rem, 11.8vw)" />
+          <SortHeader
+            label="Last log"
+            sort="lastLog"
+            width="max(10rem, 13.2vw)"
+            initialDirection="desc"
+          />
+          <SortHeader
+            label="Unread"
+            sort="unread"
+            width="max(4.75rem, 7.6vw)"
+            initialDirection="desc"
+          />
           <SortHeader label="Flags" sort="flags" initialDirection="desc" />
         </tr>
       </thead>

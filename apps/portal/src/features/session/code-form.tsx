@@ -1,5 +1,5 @@
 import { Button, Group, Text, TextInput, Title } from '@mantine/core';
-import { codeSignInSchema, LIMITS } from '@sorrel/contracts';
+import { codeSignInSchema } from '@sorrel/contracts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { IoMail } from 'react-icons/io5';
@@ -17,7 +17,7 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ email, onBack }: CodeFormProps): ReactNode {
-  const resend = useMutation({ mutationFn: () => staffApi.requestCode({ email }) });
+  const resendMutation = useMutation({ mutationFn: () => staffApi.requestCode({ email }) });
   const form = useSchemaForm({
     schema: codeSignInSchema,
     initialValues: { email, code: '' },
@@ -34,19 +34,21 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactNode {
       </div>
       <TextInput
         label="One-time code"
-        description={`${LIMITS.signInCodeLength} characters. No email? Check spam or ask your clinic admin.`}
+        description="No email? Check spam or ask your clinic admin."
         autoComplete="one-time-code"
         autoFocus
         spellCheck={false}
         styles={{ input: { fontWeight: 600, letterSpacing: '0.2em', textTransform: 'uppercase' } }}
         {...form.getInputProps('code')}
       />
-      {resend.isSuccess && (
+      {resendMutation.isSuccess && (
         <Callout tone="food" icon={IoMail}>
           We’ve requested a new code for you.
         </Callout>
       )}
-      {resend.isError && <Callout tone="danger">{describeError(resend.error).message}</Callout>}
+      {resendMutation.isError && (
+        <Callout tone="danger">{describeError(resendMutation.error).message}</Callout>
+      )}
       <Button type="submit" loading={form.submitting}>
         Sign in
       </Button>
@@ -54,7 +56,11 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactNode {
         <Button variant="subtle" onClick={onBack}>
           Change email
         </Button>
-        <Button variant="subtle" loading={resend.isPending} onClick={() => resend.mutate()}>
+        <Button
+          variant="subtle"
+          loading={resendMutation.isPending}
+          onClick={() => resendMutation.mutate()}
+        >
           Send a new code
         </Button>
       </Group>

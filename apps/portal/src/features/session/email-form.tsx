@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { staffApi } from '../../api/staff-api';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
+import { PasskeySignIn } from './passkey-sign-in';
 
 interface EmailFormProps {
   initialEmail: string;
@@ -39,6 +40,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
       <Button type="submit" loading={form.submitting}>
         Email me a code
       </Button>
+      <PasskeySignIn />
     </Form>
   );
 }

@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
+import { MINUTE_MS } from '@sorrel/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { IoTime } from 'react-icons/io5';
@@ -8,7 +9,7 @@ import { Dialog } from '../../components/dialog';
 import { getRemainingIdleMs, recordInput } from './idle-timer';
 import { signOutWhenIdle } from './session-actions';
 
-const WARNING_DURATION_MS = 2 * 60_000;
+const WARNING_DURATION_MS = 2 * MINUTE_MS;
 const CHECK_INTERVAL_MS = 1_000;
 const LISTENER_OPTIONS = { capture: true, passive: true };
 

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@sorrel/domain';
+
 export const IDLE_TIMEOUT_MINUTES = 30;
 
-const IDLE_TIMEOUT_MS = IDLE_TIMEOUT_MINUTES * 60_000;
+const IDLE_TIMEOUT_MS = IDLE_TIMEOUT_MINUTES * MINUTE_MS;
 // The deadline is in localStorage so that input in any tab extends it for all of them.
 const DEADLINE_KEY = 'sorrel.idleDeadline';
 

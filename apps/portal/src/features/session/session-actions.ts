@@ -31,17 +31,14 @@ function ignoreExpiredSession(error: unknown): void {
   if (!hasErrorReason(error, 'session_expired')) throw error;
 }
 
-export async function refreshSession(): Promise<void> {
-  await staffApi.getSession().then(applySession, ignoreExpiredSession);
-}
-
 async function deleteServerSession(): Promise<void> {
   await staffApi.signOut().catch(ignoreExpiredSession);
 }
 
 /** Runs on page load. The idle timeout also applies while no tab is open. */
 export async function restoreSession(): Promise<void> {
-  if (getRemainingIdleMs() > 0) await refreshSession();
+  if (getRemainingIdleMs() > 0)
+    await staffApi.getSession().then(applySession, ignoreExpiredSession);
   else await deleteServerSession();
 }
 
