@@ -14,8 +14,13 @@ function createProject(platform, { watchPlugins, ...preset }) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/mobile/support/native-mocks.ts'],
-    // Jest has no working XMLHttpRequest, so requests go through Node's HTTP client.
-    moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': 'axios/dist/node/axios.cjs' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Jest has no working XMLHttpRequest, so requests go through Node's HTTP client.
+      '^axios$': 'axios/dist/node/axios.cjs',
+      // The package's `react-native` entry, which Metro uses and Jest ignores.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     // @formatjs ships ES modules, and @gorhom has worklets that Babel must compile.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('|expo|', '|expo|@formatjs|@gorhom|'),
