@@ -38,3 +38,4 @@ export { TextField } from './text-field';
 export { ToastProvider, useToast } from './toast-provider';
 export { Touchable } from './touchable';
 export { useOpenLink } from './use-open-link';
+export { VerticalGradient } from './vertical-gradient';

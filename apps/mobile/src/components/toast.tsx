@@ -71,14 +71,13 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    width: '100%',
+    gap: SPACING.md,
     maxWidth: SIZE.tabletList,
     minHeight: SIZE.control,
     paddingHorizontal: 20,
     borderRadius: RADIUS.card,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE, useLayout, useTheme } from '../theme';
+import { VerticalGradient } from '../components';
+import { RADIUS, SIZE, SPACING, useLayout, useTheme } from '../theme';
 import { TabBarItem } from './tab-bar-item';
 import { useTabBarFrame } from './use-tab-bar-frame';
 
@@ -25,7 +26,7 @@ export function TabBar({
 }: BottomTabBarProps & { badgeCounts: TabBadgeCounts }): ReactElement {
   const { t } = useTranslation();
   const { isDark, colors, shadows } = useTheme();
-  const { bottomInset } = useLayout();
+  const { bottomInset, tabBarInset, listPaneWidth } = useLayout();
   const { left, width } = useTabBarFrame();
 
   function openTab(routeName: TabRouteName): void {
@@ -36,32 +37,41 @@ export function TabBar({
   }
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        { left, width, bottom: bottomInset },
-        {
-          backgroundColor: colors.surface,
-          borderColor: isDark ? colors.divider : colors.surface,
-          boxShadow: shadows.floating,
-        },
-      ]}
-    >
-      {TABS.map(({ routeName, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        return (
-          <TabBarItem
-            key={routeName}
-            label={t(`navigation.tabs.${routeName}`)}
-            icon={isSelected ? icon : `${icon}-outline`}
-            badgeCount={badgeCounts[routeName] ?? 0}
-            isSelected={isSelected}
-            onPress={() => openTab(routeName)}
-          />
-        );
-      })}
-    </View>
+    <>
+      <VerticalGradient
+        frame={{ bottom: 0, width: listPaneWidth, height: tabBarInset + SPACING.sm }}
+        stops={[
+          { offset: 0, color: colors.background, opacity: 0 },
+          { offset: 0.45, color: colors.background },
+        ]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { left, width, bottom: bottomInset },
+          {
+            backgroundColor: colors.surface,
+            borderColor: isDark ? colors.divider : colors.surface,
+            boxShadow: shadows.floating,
+          },
+        ]}
+      >
+        {TABS.map(({ routeName, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          return (
+            <TabBarItem
+              key={routeName}
+              label={t(`navigation.tabs.${routeName}`)}
+              icon={isSelected ? icon : `${icon}-outline`}
+              badgeCount={badgeCounts[routeName] ?? 0}
+              isSelected={isSelected}
+              onPress={() => openTab(routeName)}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }
 

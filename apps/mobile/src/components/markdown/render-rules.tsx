@@ -1,4 +1,4 @@
-import { getLeadingAmount } from '@sorrel/domain';
+import { splitLeadingAmount } from '@sorrel/domain';
 import { StyleSheet, Text as InlineText, View, type TextStyle, type ViewStyle } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 
@@ -100,12 +100,12 @@ export const RENDER_RULES: RenderRules = {
     );
   },
   text: (node, _children, ancestors) => {
-    const amount = isStartOfBullet(node, ancestors) ? getLeadingAmount(node.content) : '';
-    if (!amount) return node.content;
+    if (!isStartOfBullet(node, ancestors)) return node.content;
+    const { amount, remainder } = splitLeadingAmount(node.content);
     return (
       <InlineText key={node.key}>
         <InlineText style={styles.bold}>{amount}</InlineText>
-        {node.content.slice(amount.length)}
+        {remainder}
       </InlineText>
     );
   },

@@ -21,7 +21,7 @@ export function ExerciseCard({ item, entry, ...cardProps }: ExerciseCardProps): 
   const isMarkable = isPlanItemMarkable(item, useCurrentDate());
   const { title } = item;
   const isDone = entry !== undefined;
-  const toggleMark = useMarkToggle({ title, item, entry });
+  const toggleMark = useMarkToggle({ item, entry });
   return (
     <PlanItemCard
       {...cardProps}

@@ -26,7 +26,7 @@ export function MealCard({
   const currentDate = useCurrentDate();
   const { item, entry } = meal;
   const { title, summary } = describeMeal(meal);
-  const toggleMark = useMarkToggle({ title, item, entry });
+  const toggleMark = useMarkToggle({ item, entry });
   return (
     <PlanItemCard
       {...cardProps}

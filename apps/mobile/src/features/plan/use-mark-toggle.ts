@@ -9,13 +9,12 @@ import { usePlanActions } from './use-plan-actions';
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface MarkTarget {
-  title: string;
   item: PlanItem | null;
   entry: LogEntry | undefined;
 }
 
 /** Returns the handler of a card's circle, which marks or unmarks the item and offers Undo. */
-export function useMarkToggle({ title, item, entry }: MarkTarget): () => void {
+export function useMarkToggle({ item, entry }: MarkTarget): () => void {
   const { t } = useTranslation();
   const { clock } = useDeviceAdapters();
   const { markItem, unmarkItem, restoreEntry } = usePlanActions();
@@ -28,12 +27,11 @@ export function useMarkToggle({ title, item, entry }: MarkTarget): () => void {
 
   async function toggleMark(): Promise<void> {
     if (entry) {
-      if (await unmarkItem(entry.id))
-        offerUndo(t('plan.unmarked', { title }), () => restoreEntry(entry));
+      if (await unmarkItem(entry.id)) offerUndo(t('plan.unmarked'), () => restoreEntry(entry));
     } else if (item && (await markItem(item))) {
       const messageKey =
         item.kind === 'meal' ? 'plan.meal.markedEaten' : 'plan.exercise.markedDone';
-      offerUndo(t(messageKey, { title }), () => unmarkItem(item.id));
+      offerUndo(t(messageKey), () => unmarkItem(item.id));
     }
   }
 

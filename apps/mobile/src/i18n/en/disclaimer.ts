@@ -2,7 +2,7 @@ export const disclaimer = {
   title: 'Before you begin',
   summary:
     'Sorrel supports your wellness plan. It does not diagnose or treat. Talk to your doctor before making any medical decision.',
-  introduction: '{{clinicName}} uses Sorrel to share your wellness plan. Please read this first.',
+  introduction: '{{clinicName}} uses Sorrel to share your wellness plan.',
   medicalAdvice: 'Not medical advice',
   emergencies: 'Not for emergencies',
   emergenciesDetail:

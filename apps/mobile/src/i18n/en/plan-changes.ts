@@ -1,6 +1,6 @@
 export const planChanges = {
   updated: 'Your plan was updated',
-  count_zero: 'Read the note',
+  count_zero: 'See note',
   count_one: '{{count}} change',
   count_other: '{{count}} changes',
   dismiss: 'Dismiss the plan update',

@@ -1,0 +1,291 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, getWeekStart } from '@sorrel/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Image, Share } from 'react-native';
+
+import { buildPlanItem, getClinicDate } from '../support/builders';
+import { foregroundApp, restartApp, setOnline, setUpServer } from './support';
+import {
+  expectServerEntries,
+  findCaloriesRing,
+  launchWithPlan,
+  pressControl,
+  republishPlan,
+} from './support/plan-steps';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn().mockResolvedValue(),
+}));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn().mockResolvedValue({ type: 'opened' }),
+}));
+
+setUpServer();
+beforeEach(() => jest.clearAllMocks());
+
+/** Opens the details of a 350 kcal breakfast. */
+async function openMeal(fields = {}) {
+  const meal = buildPlanItem({ title: 'Oatmeal', kcal: 350, ...fields });
+  const app = await launchWithPlan([meal]);
+  await pressControl('button', 'Breakfast');
+  return { ...app, meal };
+}
+
+describe('marking a meal', () => {
+  test('acceptance check 3: Mark eaten adds a published 350 kcal breakfast to calories eaten', async () => {
+    const { patient } = await openMeal();
+
+    await pressControl('button', 'Mark eaten');
+    await pressControl('button', 'Back');
+
+    expect(await findCaloriesRing(350)).toBeOnTheScreen();
+    await expectServerEntries(patient, [
+      { source: 'plan', values: { name: 'Oatmeal', kcal: 350 } },
+    ]);
+  });
+
+  test('one tap on the card marks the meal, with haptic feedback', async () => {
+    await launchWithPlan([buildPlanItem()]);
+
+    await pressControl('checkbox', /Mark eaten/);
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+    expect(notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('Undo removes the entry for her and for the care team', async () => {
+    const { patient } = await launchWithPlan([buildPlanItem()]);
+    await pressControl('checkbox', /Mark eaten/);
+    await expectServerEntries(patient, [{ source: 'plan' }]);
+
+    await pressControl('button', 'Undo');
+
+    expect(await findCaloriesRing(0)).toBeOnTheScreen();
+    await expectServerEntries(patient, []);
+  });
+
+  test('a double tap and a retry after a lost response count once', async () => {
+    const { patient, device } = await launchWithPlan([buildPlanItem({ kcal: 350 })]);
+    jest.spyOn(device.clock, 'getNow').mockReturnValue(new Date());
+    device.network.setFault('lost_response', 'PUT /me/log-entries');
+
+    await pressControl('checkbox', /Mark eaten/);
+    await pressControl('checkbox', /Mark eaten/);
+    await expectServerEntries(patient, [{ values: { kcal: 350 } }]);
+    device.network.setFault(null);
+    await foregroundApp();
+
+    await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));
+    await expectServerEntries(patient, [{ values: { kcal: 350 } }]);
+    expect(await findCaloriesRing(350)).toBeOnTheScreen();
+  });
+
+  test('half a portion logs half of the calories', async () => {
+    const { patient } = await openMeal();
+
+    await pressControl('radio', '½ portion');
+    await pressControl('button', 'Mark eaten');
+
+    expect(await screen.findByText('½ portion · 175 kcal')).toBeOnTheScreen();
+    await expectServerEntries(patient, [{ values: { kcal: 175, portionFactor: 0.5 } }]);
+  });
+
+  test('changing the portion updates the same entry', async () => {
+    const { patient } = await openMeal();
+    await pressControl('button', 'Mark eaten');
+
+    await pressControl('radio', '1½ portions');
+    await pressControl('button', 'Update');
+
+    await expectServerEntries(patient, [{ values: { kcal: 525 } }]);
+  });
+
+  test('undoing an accidental unmark restores her portion', async () => {
+    await openMeal();
+    await pressControl('radio', '½ portion');
+    await pressControl('button', 'Mark eaten');
+    await pressControl('button', 'Back');
+    await pressControl('checkbox', /Mark eaten/);
+    await findCaloriesRing(0);
+
+    await pressControl('button', 'Undo');
+
+    expect(await findCaloriesRing(175)).toBeOnTheScreen();
+  });
+
+  test('Skip logs the meal without calories', async () => {
+    const { patient } = await openMeal();
+
+    await pressControl('button', 'Skip');
+
+    expect(await screen.findByText('Skipped')).toBeOnTheScreen();
+    await expectServerEntries(patient, [{ values: { kcal: 0, portionFactor: 0 } }]);
+  });
+
+  test('an alternative is logged with its own name and calories', async () => {
+    const alternative = { id: randomUUID(), title: 'Frittata', kcal: 410 };
+    const { patient } = await openMeal({ alternatives: [alternative] });
+
+    await pressControl('button', 'Frittata');
+    await pressControl('button', 'Mark eaten');
+
+    expect(await screen.findByText('Swapped')).toBeOnTheScreen();
+    await expectServerEntries(patient, [
+      { values: { name: 'Frittata', kcal: 410, alternativeId: alternative.id } },
+    ]);
+  });
+
+  test('with full storage the meal stays unmarked and she is told why', async () => {
+    const { device } = await launchWithPlan([buildPlanItem()]);
+    device.cacheStorage.setFull(true);
+
+    await pressControl('checkbox', /Mark eaten/);
+
+    expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
+  });
+
+  test.each([
+    ['changed', (meal) => [{ ...meal, title: 'Frittata', kcal: 500 }]],
+    ['removed', () => []],
+  ])('a meal %s after she ate it still shows what she ate', async (_change, getItems) => {
+    const { patient, meal } = await openMeal();
+    await pressControl('button', 'Mark eaten');
+
+    await republishPlan(patient, { items: getItems(meal) });
+
+    expect(screen.getByText('1 portion · 350 kcal')).toBeOnTheScreen();
+    await pressControl('button', 'Back');
+    expect(await screen.findByRole('button', { name: 'Breakfast' })).toHaveTextContent(
+      /Oatmeal350 kcal/,
+    );
+  });
+});
+
+describe('exercises', () => {
+  const EXERCISE_FIELDS = {
+    kind: 'exercise',
+    slot: 'any',
+    title: 'Band basics',
+    kcal: null,
+    durationMin: 25,
+  };
+
+  test('Mark done logs the planned minutes', async () => {
+    const { patient } = await launchWithPlan([buildPlanItem(EXERCISE_FIELDS)]);
+
+    await pressControl('button', 'Band basics');
+    await pressControl('button', 'Mark done');
+
+    await expectServerEntries(patient, [
+      { type: 'activity', values: { name: 'Band basics', minutes: 25 } },
+    ]);
+  });
+
+  test('the video opens in the in-app browser', async () => {
+    const videoUrl = 'https://example.com/band-basics';
+    await launchWithPlan([buildPlanItem({ ...EXERCISE_FIELDS, videoUrl })]);
+
+    await pressControl('button', 'Band basics');
+    await pressControl('button', 'Watch the video');
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(videoUrl);
+  });
+});
+
+describe('recipe Markdown', () => {
+  test('a pasted file loses its front matter and images', async () => {
+    await openMeal({
+      bodyMd:
+        '---\ntitle: Porridge\n---\n\n![A bowl](https://example.com/a.webp)\n\n## Ingredients\n\n- 1 1/2 cups oats',
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Ingredients' })).toBeOnTheScreen();
+    expect(screen.getByText('1½ cups oats')).toBeOnTheScreen();
+    expect(screen.queryByText(/Porridge|A bowl/)).toBeNull();
+    expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+  });
+
+  test('raw HTML stays text', async () => {
+    await openMeal({ bodyMd: 'Serve <b>warm</b>' });
+
+    expect(await screen.findByText('Serve <b>warm</b>')).toBeOnTheScreen();
+  });
+
+  test('only an https address becomes a link', async () => {
+    await openMeal({
+      bodyMd: '[Secure](https://example.com/a) [Plain](http://example.com) [Call](tel:5550100)',
+    });
+
+    fireEvent.press(await screen.findByRole('link'));
+
+    expect(openBrowserAsync.mock.calls).toEqual([['https://example.com/a']]);
+  });
+});
+
+describe('shopping list', () => {
+  const SOUP_FIELDS = {
+    title: 'Lentil soup',
+    recipeServingCount: 6,
+    bodyMd: '## Ingredients\n\n- 1 cup red lentils\n- 2 carrots',
+  };
+
+  async function checkLentils() {
+    const soup = buildPlanItem(SOUP_FIELDS);
+    const app = await launchWithPlan([soup]);
+    await pressControl('button', 'Shopping list');
+    await pressControl('checkbox', /Red lentils/);
+    return { ...app, soup };
+  }
+
+  test('a recipe for six that is planned on three days of next week is bought once', async () => {
+    const weekStart = getWeekStart(getClinicDate());
+    await launchWithPlan(
+      [7, 8, 9].map((dayOffset) =>
+        buildPlanItem({ ...SOUP_FIELDS, date: addDays(weekStart, dayOffset) }),
+      ),
+    );
+
+    await pressControl('button', 'Shopping list');
+    await pressControl('button', 'Next week');
+
+    expect(await screen.findByRole('checkbox', { name: 'Red lentils, 1 cup' })).toBeOnTheScreen();
+  });
+
+  test('check marks survive a republish', async () => {
+    const { patient, soup } = await checkLentils();
+
+    await republishPlan(patient, {
+      items: [{ ...soup, bodyMd: '## Ingredients\n\n- 1 onion\n- 2 cups red lentils' }],
+    });
+
+    expect(screen.getByRole('checkbox', { name: 'Red lentils, 2 cups' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Onion, 1' })).not.toBeChecked();
+  });
+
+  test('the list and its check marks survive an offline restart', async () => {
+    const { device } = await checkLentils();
+    await pressControl('button', 'Back');
+    await setOnline(device, false);
+
+    await restartApp(device);
+    await pressControl('button', 'Shopping list');
+
+    expect(await screen.findByRole('checkbox', { name: /Red lentils/ })).toBeChecked();
+  });
+
+  test('sharing sends the unchecked lines as text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await checkLentils();
+
+    await pressControl('button', /Share/);
+
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringMatching(/^Shopping list, .*\n\n- Carrots: 2$/),
+    });
+  });
+});
