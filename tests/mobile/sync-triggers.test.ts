@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   foregroundApp,
+  launchApp,
   launchSignedIn,
-  restartApp,
   server,
   setAppState,
   setOnline,
@@ -24,11 +24,15 @@ beforeEach(async () => {
 });
 
 test('opening Today makes exactly one request', async () => {
-  await restartApp(device);
+  await screen.unmountAsync();
+  const emitSocketEvent = jest.spyOn(WebSocket.prototype, 'emit');
 
-  await screen.findAllByText('Today');
+  await launchApp(device);
 
-  await waitFor(() => expect(device.network.requests).toEqual([PULL_REQUEST]));
+  // The socket's greeting is the last step of a launch that could cause a request.
+  await waitFor(() => expect(emitSocketEvent.mock.calls.join()).toContain('session.ready'));
+  await screen.findByText('Your clinic is preparing your plan');
+  expect(device.network.requests).toEqual([PULL_REQUEST]);
 });
 
 test('returning to the foreground pulls changes', async () => {

@@ -131,6 +131,19 @@ test('an invalid record is not queued', async () => {
   expect(device.listLogEntries()).toEqual([]);
 });
 
+test('a journal entry from a clock that was ahead is saved by a retry', async () => {
+  device.clock.setNow(new Date(Date.now() + 3_600_000));
+  const entry = buildJournalDraft({ createdAt: device.clock.getNow().toISOString() });
+  await device.actions.saveJournalEntry(entry);
+  await device.refresh();
+  device.clock.setNow(new Date());
+
+  await device.actions.retryWrite(entry.id);
+  await device.refresh();
+
+  expect((await fetchServerRecords(patient)).journalEntries).toHaveLength(1);
+});
+
 describe('a conflict', () => {
   const getTimeInTwoMinutes = () => new Date(Date.now() + 120_000).toISOString();
 

@@ -35,6 +35,12 @@ export interface RecordActions {
 type RecordKind = RecordWrite['kind'];
 type RecordDraft = LogEntryDraft | JournalEntryDraft;
 
+function parseJournalEntry(record: RecordDraft): JournalEntry {
+  const entry = journalEntrySchema.parse({ ...record, comments: [] });
+  // The server rejects a `createdAt` from a clock that was ahead, and she cannot edit that field.
+  return entry.createdAt > entry.updatedAt ? { ...entry, createdAt: entry.updatedAt } : entry;
+}
+
 export function createRecordActions(
   { store, queue, clock }: SyncContext,
   onEnqueue: () => void,
@@ -60,7 +66,7 @@ export function createRecordActions(
       const record = { ...draft, updatedAt: getUpdatedAt(kind, draft.id) };
       return kind === 'log'
         ? { kind, record: logEntrySchema.parse(record) }
-        : { kind, record: journalEntrySchema.parse({ ...record, comments: [] }) };
+        : { kind, record: parseJournalEntry(record) };
     });
     onEnqueue();
   }
