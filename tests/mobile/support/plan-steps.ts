@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getClinicDate, publishPlan } from '../../support/builders';
 import { foregroundApp } from './app-state';
@@ -16,10 +16,6 @@ export async function republishPlan(patient, planFields) {
   await publishPlan(server.admin, patient.id, planFields);
   await foregroundApp();
   await screen.findByText(/Your plan was updated/, { includeHiddenElements: true });
-}
-
-export async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export function findCaloriesRing(kcal, target = '1,800') {

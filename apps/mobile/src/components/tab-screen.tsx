@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme';
 import { useColumnStyle, useTabListStyle } from './content-styles';
 import { ScreenTitle, type ScreenTitleProps } from './screen-title';
+import { TabBarBackdrop } from './tab-bar-backdrop';
 
 interface TabScreenProps extends ScreenTitleProps {
   /** False when the children bring their own list, styled with `useTabListStyle`. */
@@ -33,6 +34,7 @@ export function TabScreen({
       ) : (
         children
       )}
+      <TabBarBackdrop />
     </View>
   );
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { VerticalGradient } from '../components';
-import { RADIUS, SIZE, SPACING, useLayout, useTheme } from '../theme';
+import { RADIUS, SIZE, useLayout, useTheme } from '../theme';
 import { TabBarItem } from './tab-bar-item';
 import { useTabBarFrame } from './use-tab-bar-frame';
 
@@ -26,7 +25,7 @@ export function TabBar({
 }: BottomTabBarProps & { badgeCounts: TabBadgeCounts }): ReactElement {
   const { t } = useTranslation();
   const { isDark, colors, shadows } = useTheme();
-  const { bottomInset, tabBarInset, listPaneWidth } = useLayout();
+  const { bottomInset } = useLayout();
   const { left, width } = useTabBarFrame();
 
   function openTab(routeName: TabRouteName): void {
@@ -37,41 +36,32 @@ export function TabBar({
   }
 
   return (
-    <>
-      <VerticalGradient
-        frame={{ bottom: 0, width: listPaneWidth, height: tabBarInset + SPACING.sm }}
-        stops={[
-          { offset: 0, color: colors.background, opacity: 0 },
-          { offset: 0.45, color: colors.background },
-        ]}
-      />
-      <View
-        role="tablist"
-        style={[
-          styles.bar,
-          { left, width, bottom: bottomInset },
-          {
-            backgroundColor: colors.surface,
-            borderColor: isDark ? colors.divider : colors.surface,
-            boxShadow: shadows.floating,
-          },
-        ]}
-      >
-        {TABS.map(({ routeName, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          return (
-            <TabBarItem
-              key={routeName}
-              label={t(`navigation.tabs.${routeName}`)}
-              icon={isSelected ? icon : `${icon}-outline`}
-              badgeCount={badgeCounts[routeName] ?? 0}
-              isSelected={isSelected}
-              onPress={() => openTab(routeName)}
-            />
-          );
-        })}
-      </View>
-    </>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { left, width, bottom: bottomInset },
+        {
+          backgroundColor: colors.surface,
+          borderColor: isDark ? colors.divider : colors.surface,
+          boxShadow: shadows.floating,
+        },
+      ]}
+    >
+      {TABS.map(({ routeName, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        return (
+          <TabBarItem
+            key={routeName}
+            label={t(`navigation.tabs.${routeName}`)}
+            icon={isSelected ? icon : `${icon}-outline`}
+            badgeCount={badgeCounts[routeName] ?? 0}
+            isSelected={isSelected}
+            onPress={() => openTab(routeName)}
+          />
+        );
+      })}
+    </View>
   );
 }
 

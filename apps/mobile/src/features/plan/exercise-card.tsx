@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components';
 import { useCurrentDate } from '../../store';
-import { ExercisePills } from './exercise-pills';
+
 import { formatExerciseSummary } from './format-plan-item';
 import { MarkCircle } from './mark-circle';
 import { PlanItemCard, type OpenableCardProps } from './plan-item-card';
+import { PlanItemPills } from './plan-item-pills';
 import { useMarkToggle } from './use-mark-toggle';
 
 interface ExerciseCardProps extends OpenableCardProps {
@@ -41,7 +42,7 @@ export function ExerciseCard({ item, entry, ...cardProps }: ExerciseCardProps): 
           <IconTile icon="walk" tone="activity" />
         )
       }
-      pills={<ExercisePills itemId={item.id} isDone={isDone} />}
+      pills={<PlanItemPills itemId={item.id} entry={entry} />}
     />
   );
 }

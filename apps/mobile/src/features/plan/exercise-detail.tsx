@@ -1,4 +1,4 @@
-import type { PlanItem } from '@sorrel/contracts';
+import type { LogEntry, PlanItem } from '@sorrel/contracts';
 import { formatDuration } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,23 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { Button, Markdown, useOpenLink } from '../../components';
 import { ActionRow } from './action-row';
 import { DetailSection } from './detail-section';
-import { ExercisePills } from './exercise-pills';
 import { PlanItemHeading } from './plan-item-heading';
+import { PlanItemPills } from './plan-item-pills';
 import { PlanItemScaffold } from './plan-item-scaffold';
 import { StatTiles } from './stat-tiles';
 import { usePlanActions } from './use-plan-actions';
 
 export function ExerciseDetail({
   exercise,
-  isDone,
+  entry,
 }: {
   exercise: PlanItem;
-  isDone: boolean;
+  entry: LogEntry | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const { markItem, unmarkItem } = usePlanActions();
   const openLink = useOpenLink();
   const { durationMin, intensity, videoUrl, bodyMd } = exercise;
+  const isDone = entry !== undefined;
 
   return (
     <PlanItemScaffold
@@ -48,7 +49,7 @@ export function ExerciseDetail({
           tone="activity"
           overline={exercise.exerciseType || t('plan.rows.exercise')}
           title={exercise.title}
-          pills={<ExercisePills itemId={exercise.id} isDone={isDone} />}
+          pills={<PlanItemPills itemId={exercise.id} entry={entry} />}
         />
         <StatTiles
           stats={[

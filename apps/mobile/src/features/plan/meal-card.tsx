@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components';
 import { useCurrentDate } from '../../store';
-import { ChangePill } from '../plan-changes/change-pill';
 import { formatMealSummary } from './format-plan-item';
 import { MarkCircle } from './mark-circle';
-import { MealStatusPill } from './meal-status-pill';
 import { PlanItemCard, type OpenableCardProps } from './plan-item-card';
+import { PlanItemPills } from './plan-item-pills';
 import { useMarkToggle } from './use-mark-toggle';
 
 /** Once she has eaten a meal, its card describes what she ate, whatever the plan says now. */
@@ -47,12 +46,7 @@ export function MealCard({
           />
         )
       }
-      pills={
-        <>
-          <ChangePill itemId={meal.id} />
-          <MealStatusPill entry={entry} />
-        </>
-      }
+      pills={<PlanItemPills itemId={meal.id} entry={entry} />}
     />
   );
 }

@@ -3,14 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout, ListCard, ListRow, Markdown } from '../../components';
-import { ChangePill } from '../plan-changes/change-pill';
 import { DetailSection } from './detail-section';
 import { EatenSummary } from './eaten-summary';
 import { formatMealSummary } from './format-plan-item';
 import { MealActions } from './meal-actions';
-import { MealStatusPill } from './meal-status-pill';
 import { NutritionFacts } from './nutrition-facts';
 import { PlanItemHeading } from './plan-item-heading';
+import { PlanItemPills } from './plan-item-pills';
 import { PlanItemScaffold } from './plan-item-scaffold';
 
 interface MealDetailProps {
@@ -42,12 +41,7 @@ export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
           subtitle={
             recipe.portion ? t('plan.meal.portionSize', { portion: recipe.portion }) : undefined
           }
-          pills={
-            <>
-              <ChangePill itemId={meal.id} />
-              <MealStatusPill entry={entry} />
-            </>
-          }
+          pills={<PlanItemPills itemId={meal.id} entry={entry} />}
         />
         <NutritionFacts recipe={recipe} />
       </DetailSection>

@@ -15,7 +15,7 @@ export function PlanItemDetail({ itemId }: { itemId: string }): ReactElement {
 
   if (item?.kind === 'meal') return <MealDetail key={itemId} meal={item} entry={foodEntry} />;
   if (item?.kind === 'exercise')
-    return <ExerciseDetail key={itemId} exercise={item} isDone={entry !== undefined} />;
+    return <ExerciseDetail key={itemId} exercise={item} entry={entry} />;
   return (
     <DetailScreen>
       {foodEntry && <EatenSummary entry={foodEntry} />}

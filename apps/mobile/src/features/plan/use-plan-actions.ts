@@ -1,12 +1,11 @@
 import type { LogEntry, PlanItem } from '@sorrel/contracts';
 import { createExerciseEntry, createMealEntry } from '@sorrel/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
 import { usePatientActions } from '../../store';
 import { ignoreError } from '../../sync/ignore-error';
+import { useRecordWrite } from '../sync-status/use-record-write';
 
 interface MarkOptions {
   portionFactor?: number;
@@ -22,20 +21,9 @@ interface PlanActions {
 }
 
 export function usePlanActions(): PlanActions {
-  const { t } = useTranslation();
   const { clock } = useDeviceAdapters();
   const { saveLogEntry, deleteLogEntry } = usePatientActions();
-  const showToast = useToast();
-
-  async function awaitWrite(write: Promise<void>): Promise<boolean> {
-    try {
-      await write;
-      return true;
-    } catch {
-      showToast({ message: t('errors.storage'), isError: true });
-      return false;
-    }
-  }
+  const awaitWrite = useRecordWrite();
 
   return {
     markItem: async (item, options) => {

@@ -1,12 +1,11 @@
 import type { CalendarDate } from '@sorrel/contracts';
 import { getHistoryStart, getWeekStart } from '@sorrel/domain';
 import { selectionAsync } from 'expo-haptics';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useToast } from '../../components';
 import { useCurrentDate, usePersistedValue } from '../../store';
 import { ignoreError } from '../../sync/ignore-error';
+import { useRecordWrite } from '../sync-status/use-record-write';
 
 const CHECKED_KEYS_BY_WEEK = {
   name: 'shopping-checked-keys',
@@ -20,14 +19,13 @@ interface CheckedLines {
 }
 
 export function useCheckedLines(weekStart: CalendarDate): CheckedLines {
-  const { t } = useTranslation();
-  const showToast = useToast();
+  const awaitWrite = useRecordWrite();
   const firstWeekStart = getWeekStart(getHistoryStart(useCurrentDate()));
   const [keysByWeek, setKeysByWeek] = usePersistedValue(CHECKED_KEYS_BY_WEEK);
 
   function toggleLine(lineKey: string): void {
     void ignoreError(selectionAsync());
-    setKeysByWeek((storedKeysByWeek) => {
+    const write = setKeysByWeek((storedKeysByWeek) => {
       const keys = storedKeysByWeek[weekStart] ?? [];
       const retainedWeeks = Object.entries(storedKeysByWeek).filter(
         ([week]) => week >= firstWeekStart,
@@ -38,7 +36,8 @@ export function useCheckedLines(weekStart: CalendarDate): CheckedLines {
           ? keys.filter((key) => key !== lineKey)
           : [...keys, lineKey],
       };
-    }).catch(() => showToast({ message: t('errors.storage'), isError: true }));
+    });
+    void awaitWrite(write);
   }
 
   return { checkedKeys: new Set(keysByWeek[weekStart]), toggleLine };

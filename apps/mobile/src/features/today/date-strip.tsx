@@ -1,12 +1,5 @@
 import type { CalendarDate } from '@sorrel/contracts';
-import {
-  addDays,
-  DAYS_PER_WEEK,
-  getLaterDate,
-  getWeekRange,
-  getWeekStart,
-  listDates,
-} from '@sorrel/domain';
+import { addDays, DAYS_PER_WEEK, getWeekRange, getWeekStart, listDates } from '@sorrel/domain';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';

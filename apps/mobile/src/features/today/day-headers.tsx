@@ -17,7 +17,7 @@ const FADE_DURATION_MS = 150;
 function useRelativeDayName(date: CalendarDate): string | null {
   const { t } = useTranslation();
   const dayCount = countDaysBetween(useCurrentDate(), date);
-  if (dayCount === 0) return t('today.today');
+  if (dayCount === 0) return t('common.today');
   if (dayCount === 1) return t('today.tomorrow');
   return dayCount === -1 ? t('today.yesterday') : null;
 }

@@ -1,18 +1,16 @@
 import type { CalendarDate } from '@sorrel/contracts';
 import {
-  calculateDayTotals,
   convertMetricValue,
   formatDuration,
   formatMetricValue,
   formatNumber,
-  getTargetsForDate,
 } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CompactText } from '../../components';
-import { useLogEntries, useProfile, useTargetPeriods } from '../../store';
+import { useDaySummaries, useProfile } from '../../store';
 import { SPACING } from '../../theme';
 import { ProgressRing } from './progress-ring';
 
@@ -25,12 +23,11 @@ const RINGS = [
 
 type RingMetric = (typeof RINGS)[number]['metric'];
 
-export function DayRings({ date }: { date: CalendarDate }): ReactElement {
+export function DayRings({ date }: { date: CalendarDate }): ReactElement | null {
   const { t } = useTranslation();
-  const { unitSystem, healthConsents } = useProfile();
-  const isStepsShared = healthConsents.some(({ type, granted }) => type === 'steps' && granted);
-  const totals = calculateDayTotals(useLogEntries(date), { isStepsShared });
-  const targets = getTargetsForDate(useTargetPeriods(), date);
+  const { unitSystem } = useProfile();
+  const [summary] = useDaySummaries({ fromDate: date, toDate: date });
+  if (!summary) return null;
 
   function formatTotal(metric: RingMetric, total: number): string {
     if (metric === 'sleepMin')
@@ -49,10 +46,11 @@ export function DayRings({ date }: { date: CalendarDate }): ReactElement {
   return (
     <Card style={styles.card}>
       {RINGS.map(({ metric, targetField, tone, icon }) => {
-        const total = totals[metric] ?? 0;
+        const total = summary[metric] ?? 0;
+        const targetTotal = summary.targets[targetField];
         const label = t(`today.rings.${metric}`);
         const value = formatTotal(metric, total);
-        const target = formatTarget(metric, targets[targetField]);
+        const target = formatTarget(metric, targetTotal);
         return (
           <View
             key={metric}
@@ -64,7 +62,7 @@ export function DayRings({ date }: { date: CalendarDate }): ReactElement {
               {label}
             </CompactText>
             <ProgressRing
-              progress={total === 0 ? 0 : Math.min(1, total / targets[targetField])}
+              progress={total === 0 ? 0 : Math.min(1, total / targetTotal)}
               tone={tone}
               icon={icon}
             />

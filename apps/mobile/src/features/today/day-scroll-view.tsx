@@ -1,10 +1,11 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTabListStyle } from '../../components';
+import { TabBarBackdrop, useTabListStyle } from '../../components';
 import { SPACING } from '../../theme';
+import { useSyncRefresh } from '../sync-status/use-sync-refresh';
 import { CollapsedHeader, ExpandedHeader } from './day-headers';
 import type { DayHeaderProps } from './header-actions';
 
@@ -17,6 +18,7 @@ export function DayScrollView({
 }: PropsWithChildren<DayHeaderProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const listStyle = useTabListStyle();
+  const refreshProps = useSyncRefresh();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isCollapsed, setIsCollapsed] = useState(false);
   useScrollToTop(scrollViewRef);
@@ -25,6 +27,7 @@ export function DayScrollView({
     <View style={[styles.container, { paddingTop: insets.top }]}>
       <ScrollView
         ref={scrollViewRef}
+        refreshControl={<RefreshControl {...refreshProps} />}
         scrollEventThrottle={16}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
         contentContainerStyle={[listStyle, styles.content]}
@@ -32,6 +35,7 @@ export function DayScrollView({
         <ExpandedHeader {...headerProps} />
         {children}
       </ScrollView>
+      <TabBarBackdrop />
       {isCollapsed && <CollapsedHeader {...headerProps} />}
     </View>
   );

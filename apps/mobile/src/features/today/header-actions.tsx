@@ -38,7 +38,7 @@ export function HeaderActions({
     <View style={styles.actions}>
       {date !== currentDate && (
         <Button
-          label={t('today.today')}
+          label={t('common.today')}
           accessibilityLabel={t('today.backToToday')}
           variant={variant}
           isCompact

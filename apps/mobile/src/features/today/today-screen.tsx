@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, GradientBackground, SplitView } from '../../components';
-import { useCurrentDate } from '../../store';
+import { useCurrentDate, useSyncStatus } from '../../store';
+import { AddEntryButton } from '../logs/add-entry-button';
+import { DayLogSection } from '../logs/day-log-section';
 import { PlanUpdateBanner } from '../plan-changes/plan-update-banner';
 import { PlanItemDetail } from '../plan/plan-item-detail';
+import { OfflineIndicator } from '../sync-status/offline-indicator';
 import { DateStrip } from './date-strip';
 import { DayRings } from './day-rings';
 import { DayScrollView } from './day-scroll-view';
@@ -18,6 +21,7 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const [date, selectDate] = useSelectedDate();
   const isFuture = date > useCurrentDate();
+  const { hasSynced } = useSyncStatus();
   const dayPlan = useDayPlan(date);
   const { openedItemId, openItem } = useOpenedItem(dayPlan);
 
@@ -29,6 +33,7 @@ export function TodayScreen(): ReactElement {
           <DayScrollView date={date} onSelectDate={selectDate}>
             <DateStrip selectedDate={date} onSelect={selectDate} />
             <DayRings date={date} />
+            {hasSynced && <OfflineIndicator />}
             <PlanUpdateBanner />
             {dayPlan.isEmpty && (
               <Card>
@@ -41,6 +46,7 @@ export function TodayScreen(): ReactElement {
               openedItemId={openedItemId}
               openItem={openItem}
             />
+            <DayLogSection date={date} />
           </DayScrollView>
         }
         detail={
@@ -56,6 +62,7 @@ export function TodayScreen(): ReactElement {
           )
         }
       />
+      <AddEntryButton date={date} />
     </>
   );
 }

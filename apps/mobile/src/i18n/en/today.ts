@@ -1,5 +1,4 @@
 export const today = {
-  today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   backToToday: 'Back to today',
@@ -24,8 +23,6 @@ export const today = {
   preparing: {
     title: 'Your clinic is preparing your plan',
     message: 'Your meals and exercise will appear here. We’ll tell you when it’s ready.',
-    loggingTitle: 'You can start logging now',
-    loggingMessage: 'Food, activity, body, water or sleep',
   },
   notStarted: {
     futureTitle: 'Your plan starts {{date}}',

@@ -2,15 +2,17 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildPlanItem } from '../support/builders';
 import {
+  enterText,
   foregroundApp,
   launchApp,
+  launchWithPlan,
   openRoute,
+  pressControl,
   restartApp,
   server,
   setOnline,
   setUpServer,
 } from './support';
-import { launchWithPlan, pressControl } from './support/plan-steps';
 
 const NOT_PATIENT_MESSAGE = 'This app is for current clinic patients. Contact your clinic.';
 
@@ -22,13 +24,9 @@ async function openSignIn() {
   return device;
 }
 
-async function enterEmail(email) {
-  await fireEventAsync.changeText(await screen.findByLabelText('Email'), email);
-}
-
 async function submitCredentials({ email, code }) {
-  await enterEmail(email);
-  await fireEventAsync.changeText(screen.getByLabelText('8-character code'), code);
+  await enterText('Email', email);
+  await enterText('8-character code', code);
   await pressControl('button', 'Sign in');
 }
 
@@ -83,7 +81,7 @@ test('an e-mailed code works in lowercase with a space, for an address in upperc
   const patient = await server.createPatient();
   const email = ` ${patient.email.toUpperCase()} `;
   await openSignIn();
-  await enterEmail(email);
+  await enterText('Email', email);
   await pressControl('button', 'Email me a code');
   await screen.findByText('Check your email');
   const code = (await server.inbox.waitForCode(patient.email)).toLowerCase();
@@ -96,7 +94,7 @@ test('an e-mailed code works in lowercase with a space, for an address in upperc
 test('a malformed address gets an inline error and sends no request', async () => {
   const device = await openSignIn();
 
-  await enterEmail('dana@example');
+  await enterText('Email', 'dana@example');
   await pressControl('button', 'Email me a code');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an email address/);

@@ -7,14 +7,17 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Image, Share } from 'react-native';
 
 import { buildPlanItem, getClinicDate } from '../support/builders';
-import { foregroundApp, restartApp, setOnline, setUpServer } from './support';
 import {
   expectServerEntries,
   findCaloriesRing,
+  foregroundApp,
   launchWithPlan,
   pressControl,
   republishPlan,
-} from './support/plan-steps';
+  restartApp,
+  setOnline,
+  setUpServer,
+} from './support';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
