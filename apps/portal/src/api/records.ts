@@ -19,13 +19,14 @@ import {
 } from '@tanstack/react-query';
 
 import { CURSOR_PAGING, flattenPages } from './paging';
+import { patientKeys } from './patients';
 import { staffApi } from './staff-api';
 
 export type LogFilters = Omit<LogEntryQuery, 'cursor'>;
 
 /** Records are what the patient writes: log entries with their totals, and her journal. */
-export const recordKeys = {
-  all: (patientId: string) => ['patients', patientId, 'records'] as const,
+const recordKeys = {
+  all: (patientId: string) => [...patientKeys.all, patientId, 'records'] as const,
   journal: (patientId: string) => [...recordKeys.all(patientId), 'journal'] as const,
 };
 

@@ -1,4 +1,5 @@
 import { useForm, type UseFormReturnType } from '@mantine/form';
+import { randomId } from '@mantine/hooks';
 import { useState, type SubmitEventHandler } from 'react';
 import type * as z from 'zod';
 
@@ -30,7 +31,10 @@ export function useSchemaForm<Values extends Record<string, unknown>, Output>({
   describeSubmitError = (error) => describeError(error).message,
 }: SchemaFormOptions<Values, Output>): UseFormReturnType<Values> & FormSubmission {
   const [submitError, setSubmitError] = useState<string | null>(null);
+  // Without a unique name, `getInputNode` finds a field of the page's first form.
+  const [name] = useState(() => randomId());
   const form = useForm<Values>({
+    name,
     initialValues,
     validate: (values) => validateWithSchema(schema, values),
   });

@@ -7,12 +7,14 @@ import { useCreateCommentMutation } from '../../api/records';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { usePatient } from '../patient-detail/use-patient';
+import { usePatientFirstName } from '../plan/use-patient-first-name';
 
 // Unsent text outlives the form, so that staff can check another tab while writing.
 const unsentBodies = new Map<string, string>();
 
 export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
   const patient = usePatient();
+  const firstName = usePatientFirstName();
   const inputRef = useRef<HTMLTextAreaElement>(null);
   const draftKey = `${patient.id}/${entry.id}`;
   const createComment = useCreateCommentMutation(patient.id, entry.id);
@@ -40,7 +42,7 @@ export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
         <Textarea
           ref={inputRef}
           aria-label={`Comment on ${entry.title}`}
-          placeholder="Write her a comment"
+          placeholder={`Write a comment to ${firstName}`}
           autosize
           flex={1}
           readOnly={form.submitting}

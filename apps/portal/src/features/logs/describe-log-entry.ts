@@ -1,6 +1,8 @@
-import type { FoodValues, LogEntry, LogType, Slot } from '@sorrel/contracts';
+import type { FoodValues, LogEntry, LogType } from '@sorrel/contracts';
 import { formatEntryTime, formatNumber } from '@sorrel/domain';
 
+import { joinDetails } from '../plan-editor/item-text';
+import { ROW_STYLES } from '../plan-editor/row-styles';
 import { METRIC_STYLES, type MetricStyle } from '../progress/metric-styles';
 
 export const LOG_TYPE_STYLES: Record<LogType, MetricStyle> = {
@@ -11,14 +13,6 @@ export const LOG_TYPE_STYLES: Record<LogType, MetricStyle> = {
   sleep: METRIC_STYLES.sleepMin,
   steps: METRIC_STYLES.stepCount,
   active_energy: { ...METRIC_STYLES.kcalBurned, label: 'Active energy' },
-};
-
-const SLOT_LABELS: Record<Slot, string> = {
-  breakfast: 'Breakfast',
-  lunch: 'Lunch',
-  dinner: 'Dinner',
-  snack: 'Snack',
-  any: 'Any time',
 };
 
 export function getEntryName({ type, values }: LogEntry): string {
@@ -32,14 +26,15 @@ export function describeEntryTime(entry: LogEntry): string {
   return isDailyTotal ? 'All day' : formatEntryTime(entry);
 }
 
+function describePortion(portionFactor: number): string {
+  return `${formatNumber(portionFactor, 2)} ${portionFactor > 1 ? 'portions' : 'portion'}`;
+}
+
 /** "Lunch · 0.5 portion · Alternative". Empty for food that is not from the plan. */
 export function describePlannedMeal({ slot, portionFactor, alternativeId }: FoodValues): string {
-  return [
-    slot && SLOT_LABELS[slot],
-    portionFactor &&
-      `${formatNumber(portionFactor, 2)} ${portionFactor > 1 ? 'portions' : 'portion'}`,
-    alternativeId && 'Alternative',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([
+    slot != null && ROW_STYLES[slot].label,
+    portionFactor != null && portionFactor > 0 && describePortion(portionFactor),
+    alternativeId != null && 'Alternative',
+  ]);
 }

@@ -42,8 +42,9 @@ export function MetricCard({ metric, days }: MetricCardProps): ReactNode {
             )}
           </Group>
           <Text size="sm" c="dimmed">
-            Daily average of {recordedDayCount} {recordedDayCount === 1 ? 'day' : 'days'} with
-            entries
+            {recordedDayCount === 1
+              ? 'From 1 day with entries'
+              : `Daily average of ${recordedDayCount} days with entries`}
           </Text>
           <div
             role="img"

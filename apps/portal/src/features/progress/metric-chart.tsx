@@ -14,6 +14,11 @@ import { Bar, CartesianGrid, ComposedChart, Line, Tooltip, XAxis, YAxis } from '
 import { getToneStyle, type Tone } from '../../theme/tones';
 import { getDayLogsPath } from '../logs/log-filters';
 
+// Beyond this count a bar is too narrow for an outline.
+const MAX_OUTLINED_BAR_COUNT = 30;
+// Keeps the outer dots and labels of a line chart clear of the edges.
+const LINE_CHART_PADDING = 14;
+
 const AXIS_PROPS = {
   axisLine: false,
   tickLine: false,
@@ -43,6 +48,8 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
   const { color, backgroundColor } = getToneStyle(tone);
   const isWeek = points.length <= DAYS_PER_WEEK;
   const isBarChart = series.chartType === 'bar';
+  const hasOutlinedBars = points.length <= MAX_OUTLINED_BAR_COUNT;
+  const padding = isBarChart ? 0 : LINE_CHART_PADDING;
 
   function renderLine(dataKey: keyof MetricPoint, dotFill: string): ReactNode {
     return (
@@ -50,7 +57,7 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
         dataKey={dataKey}
         stroke={color}
         strokeWidth={1.5}
-        dot={{ r: isWeek ? 4 : 2, fill: dotFill }}
+        dot={{ r: isWeek ? 4 : 2.25, fill: dotFill }}
         isAnimationActive={false}
       />
     );
@@ -66,6 +73,8 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
       barCategoryGap="18%"
       accessibilityLayer={false}
       cursor="pointer"
+      // With throttling, a tap would report the previously hovered day as `activeLabel`.
+      throttledEvents={[]}
       onClick={({ activeLabel }) => {
         if (typeof activeLabel === 'string') void navigate(getDayLogsPath(activeLabel));
       }}
@@ -76,15 +85,19 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
         dataKey="date"
         interval={isWeek ? 0 : 'equidistantPreserveStart'}
         minTickGap={16}
+        tickMargin={6}
+        padding={{ left: padding, right: padding }}
         tickFormatter={(date: CalendarDate) => formatDate(date, isWeek ? 'weekday' : 'monthDay')}
       />
       <YAxis
         {...AXIS_PROPS}
         width="auto"
-        tickCount={4}
-        niceTicks="snap125"
+        tickCount={5}
+        allowDecimals={false}
+        padding={{ bottom: padding }}
+
         domain={[isBarChart ? 0 : 'auto', 'auto']}
-        tickFormatter={(value: number) => formatNumber(value, 2)}
+        tickFormatter={(value: number) => formatNumber(value)}
       />
       <Tooltip
         filterNull={false}
@@ -95,10 +108,10 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
       {isBarChart ? (
         <Bar
           dataKey="value"
-          fill={isWeek ? backgroundColor : color}
-          fillOpacity={isWeek ? 1 : 0.7}
-          stroke={isWeek ? color : 'none'}
-          strokeWidth={1.5}
+          fill={hasOutlinedBars ? backgroundColor : color}
+          fillOpacity={hasOutlinedBars ? 1 : 0.7}
+          stroke={hasOutlinedBars ? color : 'none'}
+          strokeWidth={isWeek ? 1.5 : 1}
           radius={9}
           activeBar={{ fill: color, fillOpacity: 1 }}
           isAnimationActive={false}

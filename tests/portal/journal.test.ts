@@ -1,0 +1,144 @@
+import { expect, expectNoAxeViolations, signInWithCode, test } from './support';
+import { addJournalEntry, getPastNoon, markDeleted, openWithLiveUpdates } from './support/records';
+
+const COMMENT = 'Try a lighter blanket.';
+
+async function sendComment(scope, body) {
+  await scope.getByRole('textbox').fill(body);
+  await scope.getByRole('button', { name: 'Send' }).click();
+}
+
+function getComments(page) {
+  return page.getByRole('list', { name: 'Comments' }).getByRole('listitem');
+}
+
+test('acceptance check 8: an entry that syncs late appears with the time she wrote it', async ({
+  page,
+  patient,
+}) => {
+  await openWithLiveUpdates(page, `/patients/${patient.id}/journal`);
+  await expect(page.getByText('No journal entries')).toBeVisible();
+
+  const fields = { title: 'Restless night', mood: 2, tags: ['Night sweats'] };
+  await addJournalEntry(patient, fields, new Date('2025-01-16T03:30:00Z'));
+
+  const entry = page.getByRole('article', { name: 'Restless night' });
+  await expect(entry).toContainText('Jan 15, 2025, 10:30 PM · Feeling low');
+  await expect(entry).toContainText('Night sweats');
+});
+
+test('acceptance check 9: a comment reaches her with a push that has no entry text', async ({
+  page,
+  server,
+  patient,
+}) => {
+  const token = `token-${patient.id}`;
+  await patient.api.registerDeviceToken({ token, platform: 'android' });
+  await addJournalEntry(patient, { title: 'Restless night', body: 'Too warm to settle.' });
+  await page.goto(`/patients/${patient.id}/journal`);
+
+  await sendComment(page, COMMENT);
+
+  const notification = await server.pushGateway.waitForNotification(token);
+  expect(JSON.stringify(notification)).toContain('New comment from your care team');
+  expect(JSON.stringify(notification)).not.toMatch(/Restless|warm|blanket/);
+  const { journalEntries } = await patient.api.getChanges({});
+  expect(journalEntries[0].comments).toMatchObject([{ body: COMMENT }]);
+});
+
+test('a sent comment moves from the box to the list', async ({ page, staff, patient }) => {
+  await addJournalEntry(patient);
+  await page.goto(`/patients/${patient.id}/journal`);
+
+  await sendComment(page, COMMENT);
+
+  await expect(getComments(page).filter({ hasText: staff.name })).toContainText(COMMENT);
+  await expect(page.getByRole('textbox')).toHaveValue('');
+});
+
+test('a failed comment keeps its text for a retry', async ({ page, context, patient }) => {
+  await addJournalEntry(patient);
+  await page.goto(`/patients/${patient.id}/journal`);
+  await expect(page.getByRole('article')).toBeVisible();
+  await context.setOffline(true);
+  await sendComment(page, COMMENT);
+  await expect(page.getByRole('article').getByRole('alert')).toContainText('Can’t reach Sorrel');
+
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect(getComments(page)).toContainText(COMMENT);
+});
+
+test('an unsent comment survives a visit to another tab', async ({ page, patient }) => {
+  await addJournalEntry(patient);
+  await page.goto(`/patients/${patient.id}/journal`);
+  await page.getByRole('textbox').fill(COMMENT);
+
+  await page.getByRole('link', { name: 'Logs' }).click();
+  await expect(page.getByText('No entries for these dates')).toBeVisible();
+  await page.goBack();
+
+  await expect(page.getByRole('textbox')).toHaveValue(COMMENT);
+});
+
+test('an unsent comment survives an expired session', async ({ page, server, staff, patient }) => {
+  await addJournalEntry(patient);
+  await openWithLiveUpdates(page, `/patients/${patient.id}/journal`);
+  await page.getByRole('textbox').fill(COMMENT);
+
+  await staff.api.signOut();
+  await signInWithCode(page, server, staff.email);
+
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(COMMENT);
+});
+
+test('an oversized comment gets an error in its own box', async ({ page, patient }) => {
+  await addJournalEntry(patient, { title: 'Newer' });
+  await addJournalEntry(patient, { title: 'Older' }, getPastNoon(1));
+  await page.goto(`/patients/${patient.id}/journal`);
+  const entry = page.getByRole('article', { name: 'Older' });
+
+  await sendComment(entry, 'a'.repeat(2_001));
+
+  await expect(entry).toContainText('Use 2,000 characters or fewer.');
+  await expect(entry.getByRole('textbox')).toBeFocused();
+});
+
+test('a deleted entry vanishes with its comments', async ({ page, staff, patient }) => {
+  const entry = await addJournalEntry(patient);
+  await staff.api.createJournalComment(patient.id, entry.id, { body: COMMENT });
+  await openWithLiveUpdates(page, `/patients/${patient.id}/journal`);
+  await expect(page.getByText(COMMENT)).toBeVisible();
+
+  await patient.api.putJournalEntry(entry.id, markDeleted(entry));
+
+  await expect(page.getByText('No journal entries')).toBeVisible();
+  await expect(page.getByText(COMMENT)).toBeHidden();
+});
+
+test('script text in a title, body, tag and comment stays text', async ({
+  page,
+  staff,
+  patient,
+}) => {
+  const text = '<script>throw new Error("executed")</script>';
+  const entry = await addJournalEntry(patient, { title: text, body: text, tags: [text] });
+  await staff.api.createJournalComment(patient.id, entry.id, { body: text });
+
+  await page.goto(`/patients/${patient.id}/journal`);
+
+  await expect(page.getByText(text, { exact: true })).toHaveCount(4);
+});
+
+test('Journal passes axe in every mood', async ({ page, staff, patient }) => {
+  const entries = await Promise.all(
+    [1, 2, 3, 4, 5].map((mood) => addJournalEntry(patient, { mood })),
+  );
+  await staff.api.createJournalComment(patient.id, entries[0].id, { body: COMMENT });
+
+  await page.goto(`/patients/${patient.id}/journal`);
+
+  await expect(page.getByRole('article')).toHaveCount(5);
+  await expectNoAxeViolations(page);
+});
