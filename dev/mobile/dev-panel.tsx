@@ -6,6 +6,7 @@ import { RADIUS, SIZE, SPACING, useTheme } from '../../apps/mobile/src/theme';
 import type { FakeAdapters } from '../fakes/mobile/create-fake-adapters';
 import { HealthSection } from './health-section';
 import { NetworkSection } from './network-section';
+import { NotificationsSection } from './notifications-section';
 
 /** Controls for the fake adapters, opened from a handle at the screen's right edge. */
 export function DevPanel({ adapters }: { adapters: FakeAdapters }): ReactElement {
@@ -32,6 +33,12 @@ export function DevPanel({ adapters }: { adapters: FakeAdapters }): ReactElement
           />
           <NetworkSection network={adapters.network} />
           <HealthSection adapters={adapters} />
+          <NotificationsSection
+            onTap={(text) => {
+              setIsOpen(false);
+              adapters.pushNotifications.tapNotification(text);
+            }}
+          />
         </ScrollView>
       </Modal>
     </>

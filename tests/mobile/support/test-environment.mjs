@@ -18,5 +18,10 @@ export default class TestEnvironment extends ReactNativeEnvironment {
       testServerModule ??= await tsImport('../../support/test-server.ts', import.meta.url);
       return testServerModule.startTestServer(environment);
     };
+    this.global.launchChromium = async () => {
+      const { chromium } = await import('@playwright/test');
+      const { findChromium } = await tsImport('../../../dev/find-chromium.ts', import.meta.url);
+      return chromium.launch({ executablePath: findChromium() });
+    };
   }
 }

@@ -1,0 +1,346 @@
+import { randomUUID } from 'node:crypto';
+
+import { NOTIFICATION_TEXTS } from '@sorrel/contracts';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildPlanItem, publishPlan } from '../support/builders';
+import { rejectNewMessages } from '../support/message-faults';
+import { connectSocket } from '../support/test-socket';
+import {
+  createDevice,
+  foregroundApp,
+  launchSignedIn,
+  openRoute,
+  restartApp,
+  server,
+  setAppState,
+  setOnline,
+  setUpServer,
+} from './support';
+
+const OFFLINE_NOTICE = 'Offline — message will send when connected';
+
+setUpServer();
+
+let patient;
+let staffSocket;
+
+beforeEach(async () => {
+  patient = await server.createPatient();
+  staffSocket = await connectSocket(server.url, server.admin);
+});
+
+afterEach(() => staffSocket.webSocket.close());
+
+const getInput = () => screen.getByLabelText('Message your care team');
+const sendStaffMessage = (text) => staffSocket.sendMessage({ patientId: patient.id, text });
+const listStoredMessages = async () => (await patient.api.listMessages({})).items;
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openThread() {
+  fireEvent.press(await screen.findByRole('tab', { name: /^Messages/ }));
+  await screen.findByLabelText('Message your care team');
+}
+
+async function launchEmptyThread() {
+  const device = await launchSignedIn(patient);
+  await openThread();
+  await screen.findByText('No messages yet');
+  return device;
+}
+
+async function sendText(text) {
+  fireEvent.changeText(getInput(), text);
+  await pressButton('Send');
+}
+
+describe('with the portal open in Chromium', () => {
+  let browser;
+  let portal;
+
+  beforeAll(async () => {
+    browser = await globalThis.launchChromium();
+  });
+
+  afterAll(() => browser.close());
+
+  beforeEach(async () => {
+    const [name, value] = server.admin.cookie.split('=');
+    portal = await browser.newPage();
+    await portal.context().addCookies([{ name, value, url: server.url }]);
+    await portal.goto(`${server.url}/patients/${patient.id}/messages`);
+    await portal.getByText('No messages yet').waitFor();
+    await launchEmptyThread();
+  });
+
+  test('acceptance check 10: a staff message appears within 3 s and its receipt updates', async () => {
+    await portal.getByRole('textbox', { name: 'Message' }).fill('How did your walk feel?');
+
+    await portal.getByRole('button', { name: 'Send' }).click();
+
+    expect(
+      await screen.findByText('How did your walk feel?', {}, { timeout: 3_000 }),
+    ).toBeVisible();
+    expect(await portal.getByRole('log').getByText('Read ').textContent()).toMatch(
+      /^Read .*[AP]M$/,
+    );
+  });
+
+  test('the phone shows who is typing in the portal', async () => {
+    await sendText('Hello');
+    await screen.findByText(/^Read /);
+
+    await portal.getByRole('textbox', { name: 'Message' }).fill('Good morn');
+
+    expect(await screen.findByText('Alex Morgan is typing')).toBeVisible();
+  });
+});
+
+describe('the thread', () => {
+  test('the tab counts a new message until she opens it', async () => {
+    await launchSignedIn(patient);
+    await sendStaffMessage('Good morning');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Messages, 1 unread' }));
+
+    expect(await screen.findByRole('tab', { name: 'Messages' })).toBeVisible();
+    expect(screen.getByText(/^Alex Morgan, clinic staff · /)).toBeVisible();
+  });
+
+  test('a message stays unread while another tab is in front', async () => {
+    await launchEmptyThread();
+    fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+
+    await sendStaffMessage('Good morning');
+
+    await screen.findByRole('tab', { name: 'Messages, 1 unread' });
+    expect(await listStoredMessages()).toMatchObject([{ readAt: null }]);
+  });
+
+  test('a message sent while the app was in the background appears on return', async () => {
+    await launchEmptyThread();
+    await setAppState('background');
+    await sendStaffMessage('Good morning');
+
+    await setAppState('active');
+
+    expect(await screen.findByText('Good morning')).toBeVisible();
+  });
+
+  test('scrolling to the oldest message loads earlier ones', async () => {
+    await Promise.all(
+      Array.from({ length: 55 }, (_, index) => sendStaffMessage(`Tip ${index + 1}`)),
+    );
+    await launchSignedIn(patient);
+    await openThread();
+    await screen.findByText('Tip 55');
+
+    fireEvent(screen.getByTestId('message-list'), 'endReached');
+
+    await waitFor(() => expect(screen.getByTestId('message-list').props.data).toHaveLength(55));
+  });
+
+  test('a message that the server fails to store is sent by Retry', async () => {
+    await launchEmptyThread();
+    const endFault = await rejectNewMessages(server.database);
+    await sendText('Thank you');
+    await screen.findByText('Not sent').finally(endFault);
+
+    await pressButton('Retry');
+
+    await screen.findByText(/^Sent /);
+    expect(await listStoredMessages()).toMatchObject([{ text: 'Thank you' }]);
+  });
+
+  test('text over 2,000 characters gets an error and stays in the input', async () => {
+    await launchEmptyThread();
+
+    await sendText('a'.repeat(2_003));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/2,000 characters.*by 3\./);
+    expect(getInput()).toHaveDisplayValue('a'.repeat(2_003));
+  });
+});
+
+describe('photos', () => {
+  test('a sent photo opens at full size', async () => {
+    await launchEmptyThread();
+    await pressButton('Add a photo');
+    await screen.findByRole('button', { name: 'Remove photo' });
+    await pressButton('Send');
+    await screen.findByText(/^Sent /);
+
+    await pressButton('View photo');
+
+    const [{ imageUrl }] = await listStoredMessages();
+    expect(screen.getByLabelText('Full-size photo').props.source).toMatchObject([
+      { uri: server.url + imageUrl, headers: patient.headers },
+    ]);
+  });
+
+  test.each([
+    ['over 10 MB', 10 * 1024 * 1024 + 1, /over 10 MB/],
+    ['that is not an image', 64, /isn’t a photo/],
+  ])('a file %s gets an error and the text stays', async (_description, byteCount, errorText) => {
+    const device = await launchEmptyThread();
+    device.photoPicker.setResult(new ArrayBuffer(byteCount));
+    fireEvent.changeText(getInput(), 'My lunch');
+
+    await pressButton('Add a photo');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(errorText);
+    expect(getInput()).toHaveDisplayValue('My lunch');
+  });
+});
+
+describe('offline', () => {
+  test('the input shows the notice and holds the draft across a restart', async () => {
+    const device = await launchEmptyThread();
+    await setOnline(device, false);
+    fireEvent.changeText(getInput(), 'Is frozen salmon as good?');
+
+    await restartApp(device);
+    await openThread();
+
+    expect(screen.getByText(OFFLINE_NOTICE)).toBeVisible();
+    expect(getInput()).toHaveDisplayValue('Is frozen salmon as good?');
+  });
+
+  test('a draft that she sent is delivered after a restart, without opening the thread', async () => {
+    const device = await launchEmptyThread();
+    await setOnline(device, false);
+    await sendText('Thank you');
+    await restartApp(device);
+    await screen.findByRole('tab', { name: 'Today' });
+
+    await setOnline(device, true);
+
+    await staffSocket.waitForData('message.new');
+    expect(await listStoredMessages()).toMatchObject([{ text: 'Thank you' }]);
+  });
+
+  test('a waiting message that the device cannot store is reported', async () => {
+    const device = await launchEmptyThread();
+    await setOnline(device, false);
+    device.cacheStorage.setFull(true);
+
+    await sendText('Thank you');
+
+    expect(await screen.findByText(/This wasn’t saved/)).toBeOnTheScreen();
+  });
+});
+
+describe('socket events', () => {
+  test('a published plan appears without a tap', async () => {
+    await launchSignedIn(patient);
+    await sendStaffMessage('Your plan is almost ready');
+    await screen.findByRole('tab', { name: 'Messages, 1 unread' });
+
+    await publishPlan(server.admin, patient.id, { items: [buildPlanItem()] });
+
+    expect(await screen.findByText('Berry yogurt bowl')).toBeVisible();
+  });
+
+  test("a plan published between a pull and the socket's authentication is not missed", async () => {
+    const { send } = WebSocket.prototype;
+    const sendSpy = jest.spyOn(WebSocket.prototype, 'send').mockImplementationOnce(() => undefined);
+    await launchSignedIn(patient);
+    await waitFor(() => expect(sendSpy).toHaveBeenCalled());
+    await publishPlan(server.admin, patient.id, { items: [buildPlanItem()] });
+
+    send.apply(sendSpy.mock.contexts[0], sendSpy.mock.calls[0]);
+    sendSpy.mockRestore();
+
+    expect(await screen.findByText('Berry yogurt bowl')).toBeVisible();
+  });
+
+  test('deactivation signs the open app out', async () => {
+    await launchEmptyThread();
+
+    await server.admin.api.deactivatePatient(patient.id);
+
+    expect(
+      await screen.findByText('This app is for current clinic patients. Contact your clinic.'),
+    ).toBeVisible();
+  });
+});
+
+describe('notifications', () => {
+  function createPushDevice(token) {
+    const device = createDevice();
+    device.pushNotifications.setToken({ token, platform: 'ios' });
+    return device;
+  }
+
+  async function waitForStoredToken(token) {
+    const query = 'select token from device_tokens where owner_id = $1';
+    await waitFor(async () =>
+      expect(await server.database.queryRows(query, [patient.id])).toEqual([{ token }]),
+    );
+  }
+
+  test('a registered phone gets a push for a staff message', async () => {
+    const token = randomUUID();
+    await launchSignedIn(patient, createPushDevice(token));
+    await waitForStoredToken(token);
+
+    await sendStaffMessage('Good morning');
+
+    expect((await server.pushGateway.waitForNotification(token)).message).toBe(
+      'New message from your care team',
+    );
+  });
+
+  test('a later launch neither prompts nor sends the same token again', async () => {
+    const token = randomUUID();
+    const device = await launchSignedIn(patient, createPushDevice(token));
+    await waitFor(() => expect([...device.cacheStorage.items.values()].join()).toContain(token));
+    device.network.requests.length = 0;
+
+    await restartApp(device);
+    await openThread();
+    await screen.findByText('No messages yet');
+
+    expect(device.pushNotifications.getPromptCount()).toBe(1);
+    expect(device.network.requests).not.toContain('PUT /me/device-token');
+  });
+
+  test('a failed registration is repeated on the next foreground', async () => {
+    const token = randomUUID();
+    const device = await launchEmptyThread();
+    device.pushNotifications.setToken({ token, platform: 'android' });
+
+    await foregroundApp();
+
+    await waitForStoredToken(token);
+  });
+
+  test.each([
+    ['plan', 'Today'],
+    ['message', 'Messages'],
+    ['comment', 'Journal'],
+  ])('tapping a %s notification leaves a detail screen for %s', async (type, tabName) => {
+    const device = await launchSignedIn(patient);
+    await openRoute('/progress');
+    await openRoute('/shopping-list');
+
+    await act(async () => device.pushNotifications.tapNotification(NOTIFICATION_TEXTS[type]));
+
+    expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeVisible();
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  test('a notification that launches the app opens its screen', async () => {
+    const device = createDevice();
+    await sendStaffMessage('Good morning');
+    device.pushNotifications.tapNotification(NOTIFICATION_TEXTS.message);
+
+    await launchSignedIn(patient, device);
+
+    expect(await screen.findByText('Good morning')).toBeVisible();
+  });
+});
