@@ -54,6 +54,12 @@ describe('applyTemplate', () => {
     expect(items.map((item) => item.date)).toEqual(['2027-02-27', '2027-03-01']);
   });
 
+  it('replaces only the kinds that the template contains', () => {
+    const walk = createItem({ title: 'Walk', kind: 'exercise', date: '2027-02-27' });
+
+    expect(applyTemplate([walk], { ...options, mode: 'replace' })).toContain(walk);
+  });
+
   it('replaces only the days that the template spans', () => {
     const items = [
       createItem({ title: 'Before', date: '2027-02-26' }),

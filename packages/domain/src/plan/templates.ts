@@ -7,9 +7,9 @@ import type {
   TemplateOverview,
 } from '@sorrel/contracts';
 
-import { addDays, countDaysBetween, listDates } from '../dates';
+import { addDays, countDaysBetween, isDateInRange } from '../dates';
 import { listItemAllergens } from './allergens';
-import { clearPlanDays, type CopyOptions } from './copy-plan-items';
+import type { CopyOptions } from './copy-plan-items';
 import { appendPlanItems } from './edit-plan-items';
 import { sortPlanItems } from './sort-plan-items';
 
@@ -46,6 +46,19 @@ export function createTemplateItems(
   }));
 }
 
+/** Selects what a template replaces. An exercise program leaves the meals of its days in place. */
+export function createReplacementFilter(
+  templateItems: readonly TemplateItem[],
+  startDate: CalendarDate,
+): (item: PlanItem) => boolean {
+  const range = {
+    fromDate: startDate,
+    toDate: addDays(startDate, countTemplateDays(templateItems) - 1),
+  };
+  const kinds = new Set(templateItems.map((item) => item.kind));
+  return (item) => kinds.has(item.kind) && isDateInRange(item.date, range);
+}
+
 export function applyTemplate(
   items: readonly PlanItem[],
   options: CopyOptions & { templateItems: readonly TemplateItem[]; startDate: CalendarDate },
@@ -56,7 +69,7 @@ export function applyTemplate(
     id: createId(),
     date: addDays(startDate, dayOffset),
   }));
-  const toDate = addDays(startDate, countTemplateDays(templateItems) - 1);
-  const targetDates = listDates({ fromDate: startDate, toDate });
-  return appendPlanItems(mode === 'replace' ? clearPlanDays(items, targetDates) : items, copies);
+  const isReplaced = createReplacementFilter(templateItems, startDate);
+  const keptItems = mode === 'replace' ? items.filter((item) => !isReplaced(item)) : items;
+  return appendPlanItems(keptItems, copies);
 }

@@ -21,7 +21,7 @@ export function WeekNavigation(): ReactNode {
   }
 
   return (
-    <Group gap={0} wrap="nowrap">
+    <Group gap={0} mr="md" wrap="nowrap">
       <ActionIcon
         aria-label="Previous week"
         disabled={!previousWeekStart}

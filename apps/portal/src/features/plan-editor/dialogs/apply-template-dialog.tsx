@@ -1,5 +1,5 @@
 import { calendarDateSchema, type CalendarDate, type Template } from '@sorrel/contracts';
-import { addDays, applyTemplate, listDates, matchAllergens } from '@sorrel/domain';
+import { addDays, applyTemplate, createReplacementFilter, matchAllergens } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoAlbums, IoWarning } from 'react-icons/io5';
 import * as z from 'zod';
@@ -64,7 +64,9 @@ export function ApplyTemplateDialog({
         onToggle={(date) => form.setFieldValue('startDate', date)}
       />
       <CopyModeInput
-        targetDates={listDates({ fromDate, toDate })}
+        isReplaced={createReplacementFilter(template.items, fromDate)}
+        description="A template replaces only the kinds of item that it contains."
+        descriptionProps={{ mt: 'xs' }}
         {...form.getInputProps('mode')}
       />
     </FormDialog>

@@ -43,7 +43,10 @@ export function CopyDayDialog({ sourceDate }: { sourceDate: CalendarDate }): Rea
         error={form.errors.targetDates && 'Choose at least one day.'}
         onToggle={(date) => form.setFieldValue('targetDates', (dates) => toggleDate(dates, date))}
       />
-      <CopyModeInput targetDates={form.values.targetDates} {...form.getInputProps('mode')} />
+      <CopyModeInput
+        isReplaced={(item) => form.values.targetDates.includes(item.date)}
+        {...form.getInputProps('mode')}
+      />
     </FormDialog>
   );
 }

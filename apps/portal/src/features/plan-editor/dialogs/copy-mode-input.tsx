@@ -1,5 +1,5 @@
-import { Radio, Stack, type RadioGroupProps } from '@mantine/core';
-import type { CalendarDate } from '@sorrel/contracts';
+import { Group, Radio, type RadioGroupProps } from '@mantine/core';
+import type { PlanItem } from '@sorrel/contracts';
 import type { CopyMode } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
@@ -10,22 +10,22 @@ import { formatCount } from '../item-text';
 export const copyModeSchema: z.ZodType<CopyMode> = z.enum(['replace', 'add']);
 
 interface CopyModeInputProps extends Omit<RadioGroupProps, 'children'> {
-  targetDates: readonly CalendarDate[];
+  /** True for an item that the `replace` mode removes. */
+  isReplaced: (item: PlanItem) => boolean;
 }
 
-/** Renders nothing while the target days are empty, because both modes then do the same. */
-export function CopyModeInput({ targetDates, ...groupProps }: CopyModeInputProps): ReactNode {
+export function CopyModeInput({ isReplaced, ...groupProps }: CopyModeInputProps): ReactNode {
   const { items, isDateEditable } = useEditor();
-  const editableDates = new Set(targetDates.filter(isDateEditable));
-  const itemCount = items.filter((item) => editableDates.has(item.date)).length;
-  if (itemCount === 0) return null;
-
+  const itemCount = items.filter((item) => isDateEditable(item.date) && isReplaced(item)).length;
   return (
-    <Radio.Group label={`Already planned there: ${formatCount(itemCount, 'item')}`} {...groupProps}>
-      <Stack gap="sm" mt={4}>
+    <Radio.Group
+      label={`Already planned there: ${itemCount > 0 ? formatCount(itemCount, 'item') : 'nothing'}`}
+      {...groupProps}
+    >
+      <Group gap="xl" mt={4}>
         <Radio value="replace" label="Replace what’s there" />
         <Radio value="add" label="Add to what’s there" />
-      </Stack>
+      </Group>
     </Radio.Group>
   );
 }

@@ -55,7 +55,10 @@ export function CopyWeekDialog(): ReactNode {
         {...form.getInputProps('weekCount')}
         onFocus={(event) => event.currentTarget.select()}
       />
-      <CopyModeInput targetDates={targetDates} {...form.getInputProps('mode')} />
+      <CopyModeInput
+        isReplaced={(item) => targetDates.includes(item.date)}
+        {...form.getInputProps('mode')}
+      />
     </FormDialog>
   );
 }

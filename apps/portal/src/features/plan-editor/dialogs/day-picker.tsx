@@ -70,11 +70,9 @@ export function DayPicker({
             ))}
           </div>
         ))}
-        {visibleWeeks.length < weeks.length && (
-          <Button variant="subtle" ml="auto" onClick={() => setIsExpanded(true)}>
-            Show all weeks
-          </Button>
-        )}
+        <Button variant="subtle" ml="auto" mb={-8} onClick={() => setIsExpanded(!isExpanded)}>
+          {isExpanded ? 'Show fewer weeks' : 'Show all weeks'}
+        </Button>
       </div>
     </Input.Wrapper>
   );

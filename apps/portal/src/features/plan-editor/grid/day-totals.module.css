@@ -1,4 +1,5 @@
 .totals {
+  position: relative;
   display: flex;
   flex-direction: column;
   gap: 0.5rem;
@@ -62,4 +63,14 @@
 
 .empty {
   margin: auto;
+}
+
+@media (width < 88em) {
+  .totals {
+    padding-inline: 0.25rem;
+  }
+
+  .total strong {
+    font-size: inherit;
+  }
 }

@@ -8,6 +8,8 @@ import { useEditor } from '../editor-context';
 import { NUTRIENT_UNITS } from '../item-text';
 import classes from './day-totals.module.css';
 
+const SHORT_UNITS = { ...NUTRIENT_UNITS, calciumMg: 'mg Ca' };
+
 function NutrientTotal({ total }: { total: PlannedTotal }): ReactNode {
   const { nutrient, amount, target, isComplete, deviation } = total;
   return (
@@ -21,8 +23,7 @@ function NutrientTotal({ total }: { total: PlannedTotal }): ReactNode {
           {formatNumber(amount)}
           {!isComplete && '+'}
         </strong>
-        {target !== null && ` / ${formatNumber(target)}`} {NUTRIENT_UNITS[nutrient]}
-        {!isComplete && ' (incomplete)'}
+        {target !== null && ` / ${formatNumber(target)}`} {SHORT_UNITS[nutrient]}
         {deviation && <VisuallyHidden>, far {deviation} target</VisuallyHidden>}
       </div>
       {target !== null && (
@@ -51,6 +52,9 @@ export function DayTotals({ date, items }: { date: CalendarDate; items: PlanItem
         totals.map((total) => <NutrientTotal key={total.nutrient} total={total} />)
       ) : (
         <span className={classes.empty}>No meals</span>
+      )}
+      {totals.some((total) => !total.isComplete) && (
+        <span title="A meal has no value for a total marked +.">+ Incomplete</span>
       )}
     </div>
   );

@@ -12,6 +12,7 @@ import { getAdjacentCell, getMoveDestination, STEPS_BY_KEY } from './grid-keys';
 import { ItemCard } from './item-card';
 import { ItemMenu } from './item-menu';
 import { RemovedItemCard } from './removed-item-card';
+import { UnplannedMealCards } from './unplanned-meal-cards';
 import classes from './week-grid.module.css';
 
 interface GridCellProps {
@@ -87,6 +88,7 @@ export function GridCell({ cell, items, changes }: GridCellProps): ReactNode {
             {(isSelected || isHovered) && !editor.isReadOnly && <ItemMenu item={item} />}
           </Droppable>
         ))}
+        <UnplannedMealCards cell={cell} />
         {changes
           .filter((change) => change.type === 'removed')
           .map(({ item }) => (

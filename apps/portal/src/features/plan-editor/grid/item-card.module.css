@@ -22,14 +22,14 @@
   letter-spacing: -0.012em;
   text-align: left;
   overflow-wrap: anywhere;
-  cursor: pointer;
 }
 
-.card:hover {
+.card:enabled:hover {
+  cursor: pointer;
   background: color-mix(in srgb, var(--card-background), black 3%);
 }
 
-.card:active {
+.card:enabled:active {
   background: color-mix(in srgb, var(--card-background), black 6%);
 }
 
@@ -52,7 +52,6 @@
   --card-color: var(--color-text-secondary);
   --card-background: var(--color-surface);
 
-  flex: none;
   border: 1px dashed var(--color-border);
   color: var(--color-text-secondary);
 }
@@ -71,7 +70,15 @@
   -webkit-line-clamp: 2;
 }
 
+.alternatives {
+  display: flex;
+  align-items: center;
+  gap: 0.125rem;
+}
+
 .details {
+  display: flex;
+  gap: 0.5rem;
   color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-xs);
   line-height: 1rem;
@@ -107,4 +114,10 @@
 :is(:hover, :focus-within) > .menu,
 .menu:has([aria-expanded='true']) {
   opacity: 1;
+}
+
+@media (width < 88em) {
+  .title {
+    -webkit-line-clamp: 3;
+  }
 }

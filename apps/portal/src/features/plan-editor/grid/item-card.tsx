@@ -8,13 +8,13 @@ import {
   type PlanItemChange,
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { IoAlertCircle, IoWarning } from 'react-icons/io5';
+import { IoAlertCircle, IoSwapHorizontal, IoWarning } from 'react-icons/io5';
 
 import { CHANGE_STYLES } from '../change-styles';
 import { Draggable } from '../drag/draggable';
 import { useEditor } from '../editor-context';
 import { IconLabel } from '../icon-label';
-import { describeExercise, describeNutrients, formatCount, joinDetails } from '../item-text';
+import { describeExercise, describeNutrients, formatCount } from '../item-text';
 import classes from './item-card.module.css';
 import { describeLogStatus } from './log-status';
 
@@ -22,15 +22,6 @@ interface ItemCardProps {
   item: PlanItem;
   changeType?: PlanItemChange['type'];
   tabIndex: number;
-}
-
-function describeCard(item: PlanItem): string {
-  if (item.kind !== 'meal') return describeExercise(item);
-  const swapCount = item.alternatives.length;
-  return joinDetails([
-    describeNutrients(item, ['kcal']),
-    swapCount > 0 && formatCount(swapCount, 'swap'),
-  ]);
 }
 
 export function ItemCard({ item, changeType, tabIndex }: ItemCardProps): ReactNode {
@@ -41,7 +32,8 @@ export function ItemCard({ item, changeType, tabIndex }: ItemCardProps): ReactNo
   const logEntry = plan?.logEntries.find((entry) => entry.id === item.id);
   const isLoggable = item.kind === 'meal' || item.kind === 'exercise';
   const hasLogStatus = plan !== undefined && isLoggable && (logEntry !== undefined || !isEditable);
-  const details = describeCard(item);
+  const details = item.kind === 'meal' ? describeNutrients(item, ['kcal']) : describeExercise(item);
+  const alternativeCount = item.alternatives.length;
 
   return (
     <Draggable data={{ item }} isDisabled={!isEditable} className={classes.container}>
@@ -67,7 +59,21 @@ export function ItemCard({ item, changeType, tabIndex }: ItemCardProps): ReactNo
         {allergens.length > 0 && (
           <IconLabel icon={IoWarning} tone="danger" label={upperFirst(allergens.join(', '))} />
         )}
-        {details && <span className={classes.details}>{details}</span>}
+        {details && (
+          <span className={classes.details}>
+            {details}
+            {alternativeCount > 0 && (
+              <span
+                role="img"
+                title={formatCount(alternativeCount, 'alternative')}
+                className={classes.alternatives}
+              >
+                <IoSwapHorizontal />
+                {alternativeCount}
+              </span>
+            )}
+          </span>
+        )}
         {missingField && (
           <IconLabel
             icon={IoAlertCircle}
@@ -75,7 +81,7 @@ export function ItemCard({ item, changeType, tabIndex }: ItemCardProps): ReactNo
             label={missingField === 'durationMin' ? 'Needs minutes' : 'Needs calories'}
           />
         )}
-        {hasLogStatus && <IconLabel {...describeLogStatus(logEntry)} />}
+        {hasLogStatus && <IconLabel {...describeLogStatus(logEntry, item.title)} />}
       </button>
     </Draggable>
   );

@@ -12,30 +12,19 @@
 }
 
 .row,
-.headerRow,
-.totalsRow {
+.headerRow {
   display: grid;
   grid-template-columns: 4.5rem repeat(7, minmax(0, 1fr));
   gap: 0.375rem;
 }
 
-/* The days and their totals stay in view while a long week scrolls between them. */
-.headerRow,
-.totalsRow {
+.headerRow {
   position: sticky;
+  top: 0;
   z-index: 1;
   margin-top: -0.375rem;
-  background: var(--color-surface);
-}
-
-.headerRow {
-  top: 0;
   padding-block: 0.375rem 0.125rem;
-}
-
-.totalsRow {
-  bottom: 0;
-  padding-block: 0.375rem;
+  background: var(--color-surface);
 }
 
 .rowHeader {
@@ -91,11 +80,15 @@
 
 .cell,
 .cell button {
-  scroll-margin-block: 3.5rem 10rem;
+  scroll-margin-block: 3.5rem 1rem;
 }
 
 .cell[aria-selected='true']:not([aria-readonly='true']) {
   box-shadow: 0 0 0 2px color-mix(in srgb, var(--color-accent) 30%, transparent);
+}
+
+.cell[aria-readonly='true']:has(> :empty) {
+  background: color-mix(in srgb, var(--color-background) 45%, transparent);
 }
 
 .addButton {
@@ -123,8 +116,21 @@
   color: var(--color-accent);
 }
 
-.cell:is(:hover, [aria-selected='true']) .addButton span {
+.cell:is(:hover, [aria-selected='true']) .addButton:only-child span {
   display: inline;
+}
+
+/* Beside a removed item, the button shrinks into the corner so that the row keeps its height. */
+.addButton:not(:only-child) {
+  position: absolute;
+  right: 0.1875rem;
+  bottom: 0.1875rem;
+  width: 1.75rem;
+  min-height: 1.75rem;
+  border: 0;
+  border-radius: var(--radius-pill);
+  background: var(--color-accent-muted);
+  color: var(--color-accent);
 }
 
 .addButton:active {

@@ -2,11 +2,13 @@ import { Text } from '@mantine/core';
 import {
   getCellKey,
   getItemCellKey,
+  getRowFields,
   getWeekRange,
   groupBy,
   listDates,
   PLAN_ROWS,
   sortPlanItems,
+  type PlanRow,
 } from '@sorrel/domain';
 import { useId, type ReactNode } from 'react';
 import { IoStatsChart } from 'react-icons/io5';
@@ -21,6 +23,9 @@ import { DayTotals } from './day-totals';
 import { GridCell } from './grid-cell';
 import classes from './week-grid.module.css';
 
+const MEAL_ROWS = PLAN_ROWS.filter((row) => getRowFields(row).kind === 'meal');
+const OTHER_ROWS = PLAN_ROWS.filter((row) => !MEAL_ROWS.includes(row));
+
 export function WeekGrid(): ReactNode {
   const editor = useEditor();
   const hintId = useId();
@@ -30,6 +35,26 @@ export function WeekGrid(): ReactNode {
   const itemsByDate = groupBy(items, (item) => item.date);
   const itemsByCell = groupBy(items, getItemCellKey);
   const changesByCell = groupBy(editor.plan?.changes ?? [], ({ item }) => getItemCellKey(item));
+
+  function renderRow(row: PlanRow): ReactNode {
+    const { label, icon, tone } = ROW_STYLES[row];
+    return (
+      <div key={row} role="row" className={classes.row}>
+        <div role="rowheader" className={classes.rowHeader}>
+          <IconTile icon={icon} tone={tone} size={28} />
+          {label}
+        </div>
+        {dates.map((date) => (
+          <GridCell
+            key={date}
+            cell={{ date, row }}
+            items={itemsByCell.get(getCellKey({ date, row })) ?? []}
+            changes={changesByCell.get(getCellKey({ date, row })) ?? []}
+          />
+        ))}
+      </div>
+    );
+  }
 
   return (
     <Card p={14} className={classes.card}>
@@ -45,23 +70,8 @@ export function WeekGrid(): ReactNode {
             <DayHeader key={date} date={date} items={itemsByDate.get(date) ?? []} />
           ))}
         </div>
-        {PLAN_ROWS.map((row) => (
-          <div key={row} role="row" className={classes.row}>
-            <div role="rowheader" className={classes.rowHeader}>
-              <IconTile icon={ROW_STYLES[row].icon} tone={ROW_STYLES[row].tone} size={28} />
-              {ROW_STYLES[row].label}
-            </div>
-            {dates.map((date) => (
-              <GridCell
-                key={date}
-                cell={{ date, row }}
-                items={itemsByCell.get(getCellKey({ date, row })) ?? []}
-                changes={changesByCell.get(getCellKey({ date, row })) ?? []}
-              />
-            ))}
-          </div>
-        ))}
-        <div role="row" className={classes.totalsRow}>
+        {MEAL_ROWS.map(renderRow)}
+        <div role="row" className={classes.row}>
           <div role="rowheader" className={classes.rowHeader}>
             <IconTile icon={IoStatsChart} tone="neutral" size={28} />
             Totals
@@ -70,8 +80,9 @@ export function WeekGrid(): ReactNode {
             <DayTotals key={date} date={date} items={itemsByDate.get(date) ?? []} />
           ))}
         </div>
+        {OTHER_ROWS.map(renderRow)}
       </div>
-      <Text id={hintId} size="xs" c="dimmed" ta="center" mt={4}>
+      <Text id={hintId} size="xs" c="dimmed" ta="center" mt="sm">
         {dates.some(editor.isDateEditable)
           ? 'Drag an item to move it. With the keyboard, arrow keys choose a cell and Shift + arrow keys move an item.'
           : 'These days are read-only. Choose an item to read it.'}

@@ -20,7 +20,7 @@
 
 .columns .markdownText,
 .preview {
-  height: 15rem;
+  height: 13.5rem;
 }
 
 .preview {

@@ -48,9 +48,9 @@ export class DraftSession {
 
   /** `input.revision` is the reviewed revision, so edits that arrived since are never published. */
   publishDraft(input: PublishInput): Promise<PlanVersion> {
-    return this.enqueueTask(() => this.api.publishPlan(this.patientId, input)).finally(() =>
-      this.syncDraft(),
-    );
+    const sendRequest = (): Promise<PlanVersion> => this.api.publishPlan(this.patientId, input);
+    // Publishing is idempotent, so one repeat tells a lost response from a failure.
+    return this.enqueueTask(() => sendRequest().catch(sendRequest)).finally(() => this.syncDraft());
   }
 
   /** The discarded content stays in the undo history. */

@@ -52,7 +52,12 @@ export function DraftStatus({
           Version {state.published.version} is live
         </Pill>
       ) : (
-        <Pill>Not published yet</Pill>
+        <Pill tone="warning">Not published</Pill>
+      )}
+      {changeCount === 0 && !state.published && (
+        <Text c="dimmed" size="sm">
+          Start with a program, or add items below.
+        </Text>
       )}
       {changeCount > 0 && (
         <Text c="dimmed" size="sm" lineClamp={1}>

@@ -15,7 +15,7 @@
 .row {
   position: relative;
   display: grid;
-  grid-template-columns: 6.5rem 5rem minmax(0, 1fr);
+  grid-template-columns: 6.5rem 5.25rem minmax(0, 1fr);
   align-items: center;
   gap: 0.25rem;
   padding: 0.625rem 0.75rem;

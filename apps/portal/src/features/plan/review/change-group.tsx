@@ -55,7 +55,7 @@ export function ChangeRow({ type, label, previousValue, value, badge }: ChangeRo
       <div className={classes.values}>
         {previousValue && (
           <div>
-            <Text component="del" c="dimmed">
+            <Text component="del" td="line-through" c="dimmed">
               {previousValue.title}
             </Text>
             <Text size="sm" c="dimmed">

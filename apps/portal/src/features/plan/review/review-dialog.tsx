@@ -134,7 +134,7 @@ export function ReviewDialog({
                 </>
               }
               description="The note appears in the app. Her notification says only “Your plan was updated”."
-              rows={5}
+              rows={4}
               value={note}
               error={noteError}
               onChange={(event) => onNoteChange(event.currentTarget.value)}

@@ -24,8 +24,10 @@
 }
 
 /* The icons give way so that the targets stay on one line. */
-.targets:has(> :nth-child(7)) .target > span {
-  display: none;
+@container (width < 56rem) {
+  .targets:has(> :nth-child(8)) .target > span {
+    display: none;
+  }
 }
 
 @container (width < 48rem) {
