@@ -16,6 +16,8 @@ const METRIC_SYMBOLS = new Set(['mg', 'g', 'kg', 'ml', 'dl', 'l', 'cm']);
 const US_SYMBOLS = new Set(['tsp', 'tbsp', 'oz', 'fl oz', 'lb']);
 const FRACTIONS = { '⅛': 1 / 8, '¼': 1 / 4, '⅓': 1 / 3, '½': 1 / 2, '⅔': 2 / 3, '¾': 3 / 4 };
 
+// parse-ingredient takes seconds for a line with thousands of numbers.
+const MAX_PARSED_LINE_LENGTH = 200;
 const LEADING_QUANTITY_PATTERN = /^\.?[\d¼-¾⅐-⅞]/;
 const DECIMAL_COMMA_PATTERN = /(\d),(\d{1,2})(?!\d)/g;
 // "1,250" and "1.250" have two readings, and so have "2 400 g" and "1-1/2".
@@ -41,6 +43,7 @@ function isMisreadCount(line: string, unit: string | null, name: string): boolea
 
 /** Returns null unless `line` is certainly one amount followed by an ingredient. */
 export function parseIngredientLine(line: string): { name: string; amount: Amount } | null {
+  if (line.length > MAX_PARSED_LINE_LENGTH) return null;
   if (!LEADING_QUANTITY_PATTERN.test(line) || AMBIGUOUS_QUANTITY_PATTERN.test(line)) return null;
   const [ingredient] = parseIngredient(line.replace(DECIMAL_COMMA_PATTERN, '$1.$2'), {
     additionalUOMs: ADDITIONAL_UNITS,

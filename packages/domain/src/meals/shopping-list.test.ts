@@ -99,6 +99,12 @@ describe('lines of several recipes', () => {
   });
 });
 
+test('a very long line is shown as typed', () => {
+  const line = `1 cup ${'very '.repeat(50)}ripe berries`;
+
+  expect(listRows([createMeal([line])])).toEqual([[line, null]]);
+});
+
 test('a key stays the same when a republish changes the amount and the recipe', () => {
   const [previousLine] = buildShoppingList([createMeal(['1 carrot'])]).lines;
   const [line] = buildShoppingList([
