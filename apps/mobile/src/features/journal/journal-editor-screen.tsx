@@ -10,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
-  Callout,
   DetailScreen,
+  Footnote,
   FormTextField,
   navigateBack,
   useToast,
@@ -80,7 +80,7 @@ export function JournalEditorScreen(): ReactElement {
       }
     >
       <View style={styles.fields}>
-        <Callout message={t('journal.notice')} tone="accent" />
+        <Footnote text={t('journal.notice')} />
         <Controller
           control={control}
           name="mood"
