@@ -79,7 +79,7 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
         if (typeof activeLabel === 'string') void navigate(getDayLogsPath(activeLabel));
       }}
     >
-      <CartesianGrid vertical={false} stroke="var(--color-divider)" />
+      <CartesianGrid syncWithTicks vertical={false} stroke="var(--color-divider)" />
       <XAxis
         {...AXIS_PROPS}
         dataKey="date"
@@ -92,7 +92,8 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
       <YAxis
         {...AXIS_PROPS}
         width="auto"
-        tickCount={5}
+        tickCount={6}
+        niceTicks="snap125"
         allowDecimals={false}
         padding={{ bottom: padding }}
 
