@@ -70,6 +70,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#8E1F52' }],
     './plugins/with-recents-screenshot-disabled',
+    ['./plugins/with-async-storage-size', { sizeMb: 200 }],
   ],
 };
 

@@ -20,7 +20,7 @@ export function buildJournalDraft(fields = {}) {
   return buildJournalEntry({ id: randomUUID(), ...fields });
 }
 
-export function omitDeleted(records) {
+function omitDeleted(records) {
   return records.filter((record) => !record.deletedAt);
 }
 
@@ -31,7 +31,7 @@ export async function fetchServerRecords(patient) {
 }
 
 /** The phone's real session and sync code, without screens, on fake storage and network. */
-export async function startDevice(app) {
+async function startDevice(app) {
   const clock = createFakeClock();
   const adapters = {
     apiUrl: app.url,

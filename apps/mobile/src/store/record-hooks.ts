@@ -6,9 +6,9 @@ import { mergeJournalEntries, mergeLogEntries } from '../sync/merge-records';
 import type { QueuedWrite, RecordWrite, Rejection } from '../sync/queued-write';
 import { usePatientState } from './use-patient-data';
 
-export type RecordSyncState = 'synced' | 'pending' | 'rejected';
+type RecordSyncState = 'synced' | 'pending' | 'rejected';
 
-export type RejectedWrite<Kind extends RecordWrite['kind']> = QueuedWrite & {
+type RejectedWrite<Kind extends RecordWrite['kind']> = QueuedWrite & {
   kind: Kind;
   rejection: Rejection;
 };
@@ -46,10 +46,6 @@ export function useJournalEntries(): JournalEntry[] {
         .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
     [confirmedEntries, writes],
   );
-}
-
-export function useJournalEntry(entryId: string | undefined): JournalEntry | undefined {
-  return useJournalEntries().find((entry) => entry.id === entryId);
 }
 
 export function useRecordSyncState(recordId: string): RecordSyncState {

@@ -14,8 +14,8 @@ type OptionalField = 'updatedAt' | 'deletedAt' | 'note' | 'planItemId' | 'extern
 
 // The conditional type distributes over the union of log types.
 type Draft<Entry> = Entry extends unknown ? Omit<Entry, OptionalField> & Partial<Entry> : never;
-export type LogEntryDraft = Draft<LogEntry>;
-export type JournalEntryDraft = Draft<JournalEntry>;
+type LogEntryDraft = Draft<LogEntry>;
+type JournalEntryDraft = Draft<JournalEntry>;
 
 /**
  * Each action resolves once the write is persisted on the device, and does not wait for the
