@@ -12,6 +12,7 @@ import {
   foregroundApp,
   launchSignedIn,
   openRoute,
+  pressControl,
   restartApp,
   server,
   setAppState,
@@ -37,12 +38,8 @@ const getInput = () => screen.getByLabelText('Message your care team');
 const sendStaffMessage = (text) => staffSocket.sendMessage({ patientId: patient.id, text });
 const listStoredMessages = async () => (await patient.api.listMessages({})).items;
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openThread() {
-  fireEvent.press(await screen.findByRole('tab', { name: /^Messages/ }));
+  await pressControl('tab', /^Messages/);
   await screen.findByLabelText('Message your care team');
 }
 
@@ -55,7 +52,7 @@ async function launchEmptyThread() {
 
 async function sendText(text) {
   fireEvent.changeText(getInput(), text);
-  await pressButton('Send');
+  await pressControl('button', 'Send');
 }
 
 describe('with the portal open in Chromium', () => {
@@ -105,7 +102,7 @@ describe('the thread', () => {
     await launchSignedIn(patient);
     await sendStaffMessage('Good morning');
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Messages, 1 unread' }));
+    await pressControl('tab', 'Messages, 1 unread');
 
     expect(await screen.findByRole('tab', { name: 'Messages' })).toBeVisible();
     expect(screen.getByText(/^Alex Morgan, clinic staff · /)).toBeVisible();
@@ -113,7 +110,7 @@ describe('the thread', () => {
 
   test('a message stays unread while another tab is in front', async () => {
     await launchEmptyThread();
-    fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+    await pressControl('tab', 'Today');
 
     await sendStaffMessage('Good morning');
 
@@ -150,7 +147,7 @@ describe('the thread', () => {
     await sendText('Thank you');
     await screen.findByText('Not sent').finally(endFault);
 
-    await pressButton('Retry');
+    await pressControl('button', 'Retry');
 
     await screen.findByText(/^Sent /);
     expect(await listStoredMessages()).toMatchObject([{ text: 'Thank you' }]);
@@ -169,12 +166,12 @@ describe('the thread', () => {
 describe('photos', () => {
   test('a sent photo opens at full size', async () => {
     await launchEmptyThread();
-    await pressButton('Add a photo');
+    await pressControl('button', 'Add a photo');
     await screen.findByRole('button', { name: 'Remove photo' });
-    await pressButton('Send');
+    await pressControl('button', 'Send');
     await screen.findByText(/^Sent /);
 
-    await pressButton('View photo');
+    await pressControl('button', 'View photo');
 
     const [{ imageUrl }] = await listStoredMessages();
     expect(screen.getByLabelText('Full-size photo').props.source).toMatchObject([
@@ -190,7 +187,7 @@ describe('photos', () => {
     device.photoPicker.setResult(new ArrayBuffer(byteCount));
     fireEvent.changeText(getInput(), 'My lunch');
 
-    await pressButton('Add a photo');
+    await pressControl('button', 'Add a photo');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(errorText);
     expect(getInput()).toHaveDisplayValue('My lunch');

@@ -4,7 +4,7 @@ import { buildJournalEntry } from '../support/builders';
 import { rejectNewMessages } from '../support/message-faults';
 import { createJpeg } from '../support/test-images';
 import { connectSocket } from '../support/test-socket';
-import { expect, expectNoAxeViolations, test as base } from './support';
+import { expect, expectNoAxeViolations, signOut, test as base } from './support';
 
 const test = base.extend({
   patientSocket: async ({ server, patient }, use) => {
@@ -146,6 +146,17 @@ test('a draft stays while another tab of the patient is open', async ({ page, pa
   await page.getByRole('link', { name: 'Messages' }).click();
 
   await expect(getInput(page)).toHaveValue('I read your journal and');
+});
+
+test('signing out from another page warns about a draft', async ({ page, patient }) => {
+  await openThread(page, patient);
+  await getInput(page).fill('I read your journal and');
+  await page.getByRole('link', { name: 'Templates' }).click();
+  await getInput(page).waitFor({ state: 'detached' });
+
+  await signOut(page);
+
+  await expect(page.getByRole('dialog', { name: 'Sign out without saving?' })).toBeVisible();
 });
 
 test('scrolling up loads earlier messages and keeps the position', async ({

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
 
 import { useLiveUpdates } from '../api/use-live-updates';
+import { useUnsentMessageGuard } from '../features/messages/use-unsent-message-guard';
 import { IdleSignOut } from '../features/session/idle-sign-out';
 import { AppHeader } from './app-header';
 import classes from './app-layout.module.css';
@@ -12,6 +13,7 @@ import { OfflineBanner } from './offline-banner';
 export function AppLayout(): ReactNode {
   const isNavigating = useNavigation().state !== 'idle';
   useLiveUpdates();
+  useUnsentMessageGuard();
   return (
     <div className={classes.layout}>
       <a href="#main" className={classes.skipLink}>

@@ -72,7 +72,7 @@ export class ChatComposer {
     }
     // Withdraws a send request, which would otherwise send the text without its photo.
     this.editDraft({});
-    this.store.setState({ isUploadingPhoto: true, photoError: null });
+    this.store.setState({ isUploadingPhoto: true });
     try {
       this.editDraft({ photo: await this.options.uploadPhoto(bytes) });
     } catch (error) {
@@ -86,7 +86,7 @@ export class ChatComposer {
     this.editDraft({ photo: null });
   }
 
-  setPhotoError(photoError: PhotoError | null): void {
+  setPhotoError(photoError: PhotoError): void {
     this.store.setState({ photoError });
   }
 
@@ -111,6 +111,7 @@ export class ChatComposer {
   private editDraft(content: Partial<MessageContent>): void {
     this.store.setState(({ draft }) => ({
       draft: { ...draft, ...content, isSendRequested: false },
+      photoError: null,
     }));
   }
 }

@@ -101,6 +101,7 @@ export class ChatConnection {
       if (frame) this.handleFrame(frame);
     };
     socket.onclose = (event) => this.handleClose(event);
+    // Closing a socket that is still connecting emits an error, so this handler stays attached.
     socket.onerror = () => {
       if (this.socket === socket) this.scheduleRetry();
     };

@@ -59,11 +59,12 @@ export function MessageComposer(): ReactElement {
         <IconButton
           icon={isSendRequested ? 'time-outline' : 'arrow-up'}
           label={t('messages.send')}
-          variant={isSendEnabled ? 'primary' : 'muted'}
+          variant="primary"
+          color={isSendEnabled ? 'onAccent' : 'textSecondary'}
           size={SIZE.control}
           isDisabled={!isSendEnabled}
           onPress={() => composer.sendDraft()}
-          style={!isSendEnabled && { backgroundColor: colors.divider }}
+          style={!isSendEnabled && { backgroundColor: colors.divider, opacity: 1 }}
         />
       </View>
     </View>

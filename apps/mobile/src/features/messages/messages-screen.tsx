@@ -48,7 +48,7 @@ export function MessagesScreen(): ReactElement {
             <View style={styles.notice}>
               <Icon name="information-circle-outline" size={18} color="textSecondary" />
               <Text
-                variant="label"
+                variant="small"
                 color="textSecondary"
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={styles.noticeText}

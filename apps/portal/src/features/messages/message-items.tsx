@@ -79,7 +79,7 @@ interface OutgoingMessageItemProps {
 
 export function OutgoingMessageItem({ message, outbox }: OutgoingMessageItemProps): ReactNode {
   return (
-    <div className={classes.item} data-own-side>
+    <div className={classes.item} data-own-side data-first-of-group>
       <Bubble text={message.text} imageUrl={message.photo?.imageUrl} />
       {message.status === 'sending' ? (
         <div className={classes.caption}>Sending…</div>

@@ -6,7 +6,6 @@
   flex-direction: column-reverse;
   padding: 1rem 1.5rem;
   overflow-y: auto;
-  border-radius: var(--radius-card) var(--radius-card) 0 0;
 }
 
 .viewport:focus-visible {

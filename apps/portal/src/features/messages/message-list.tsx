@@ -48,7 +48,7 @@ export function MessageList({ thread }: { thread: ChatThread }): ReactNode {
     if (!hasLoaded) return <LoadingState />;
     return (
       <EmptyState icon={IoChatbubble} title="No messages yet" headingLevel={3}>
-        Write the first one. She reads it in the app, and her whole care team sees this thread.
+        Write the first one. She’ll read it in the app.
       </EmptyState>
     );
   }

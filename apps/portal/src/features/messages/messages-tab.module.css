@@ -8,6 +8,16 @@
   overflow: hidden;
 }
 
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0 1rem;
+  padding: 0.875rem 1.5rem;
+  border-bottom: var(--divider);
+}
+
 .footer {
   display: flex;
   flex-direction: column;

@@ -1,17 +1,14 @@
-import { Text, Title, VisuallyHidden } from '@mantine/core';
-import { useDocumentVisibility, useWindowEvent } from '@mantine/hooks';
+import { Text, Title } from '@mantine/core';
+import { useDocumentVisibility } from '@mantine/hooks';
 import { useEffect, type ReactNode } from 'react';
 
 import { Callout } from '../../components/callout';
 import { Card } from '../../components/card';
 import { usePatient } from '../patient-detail/use-patient';
-import { useBeforeSignOut } from '../session/before-sign-out';
-import { getChatThread, hasUnsentMessages } from './chat-threads';
+import { getChatThread } from './get-chat-thread';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
 import classes from './messages-tab.module.css';
-
-const checkAllSent = (): Promise<boolean> => Promise.resolve(!hasUnsentMessages());
 
 export function MessagesTab(): ReactNode {
   const patient = usePatient();
@@ -25,23 +22,20 @@ export function MessagesTab(): ReactNode {
     return () => thread.history.setVisible(false);
   }, [thread, visibility]);
 
-  useBeforeSignOut(checkAllSent);
-  useWindowEvent('beforeunload', (event) => {
-    if (hasUnsentMessages()) event.preventDefault();
-  });
-
   return (
     <Card p={0} className={classes.card}>
-      <VisuallyHidden>
-        <Title order={2}>Messages</Title>
-      </VisuallyHidden>
+      <div className={classes.header}>
+        <Title order={2} size="h3">
+          Messages
+        </Title>
+        <Text size="sm" c="dimmed">
+          {patient.status === 'invited'
+            ? 'She’ll see these after she accepts her invitation.'
+            : 'Shared with the patient, her care team and clinic admins.'}
+        </Text>
+      </div>
       <MessageList thread={thread} />
       <div className={classes.footer}>
-        {patient.status === 'invited' && (
-          <Text size="sm" c="dimmed">
-            She’ll see your messages after she accepts her invitation.
-          </Text>
-        )}
         {patient.status === 'inactive' ? (
           <Callout tone="neutral">This patient is inactive and can’t receive messages.</Callout>
         ) : (
