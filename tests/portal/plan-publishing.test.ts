@@ -57,6 +57,7 @@ test('applies a four-week template, changes one lunch and publishes in at most 1
   );
   const name = `Four weeks ${patient.id}`;
   await server.admin.api.createTemplate({ name, items: createTemplateItems(meals, MONDAY) });
+  await saveDraft(server.admin, patient.id, { startDate: getClinicDate() });
   await page.goto(`/patients/${patient.id}/plan`);
   // A click and a filled field are one interaction each.
   await page.evaluate(() => {

@@ -87,7 +87,15 @@ test('leaving right after an edit saves it first', async ({ page, staff, patient
 });
 
 test('an edit survives an expired session', async ({ page, server, staff, patient }) => {
-  await staff.api.signOut();
+  // Ending the session any earlier could fail a page load request instead of the save.
+  await page.route(
+    '**/plan/draft',
+    async (route) => {
+      await staff.api.signOut();
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await getCard(page, 'Lentil soup').press('Shift+ArrowDown');
   await expect(getSignInHeading(page)).toBeVisible();
 

@@ -1,6 +1,9 @@
 .markdown {
   line-height: 1.45;
   overflow-wrap: anywhere;
+
+  /* With Inter's narrow space, "1 1/2 cups" reads as "11/2 cups". */
+  word-spacing: 0.1em;
 }
 
 .markdown :is(p, ul, ol, blockquote, pre, table) {

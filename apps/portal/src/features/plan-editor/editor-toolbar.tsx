@@ -27,7 +27,13 @@ export function EditorToolbar<Value>({
 
   function handleHotkey(nextHistory: EditHistory<Value>): void {
     // An open dialog shows or edits the current items, so they must not change behind it.
-    if (!document.querySelector('[role="dialog"]')) onHistoryChange(nextHistory);
+    if (document.querySelector('[role="dialog"]')) return;
+    onHistoryChange(nextHistory);
+    // The step may remove the focused card.
+    if (document.activeElement?.closest('[role="gridcell"]')) {
+      const { date, row } = editor.selection;
+      editor.setSelection({ date, row, shouldFocus: true });
+    }
   }
 
   useHotkeys([

@@ -11,12 +11,18 @@ import {
   joinDetails,
 } from './item-text';
 
+// On paper, a recipe stays in one column if it fits.
+const UNBROKEN_STYLE = { breakInside: 'avoid' } as const;
+
 function RecipeFacts({ recipe }: { recipe: Recipe }): ReactNode {
   const { portion, recipeServingCount, allergens } = recipe;
   return (
     <div>
       <Text inherit fw={600}>
-        {describeNutrients(recipe, ['kcal', 'proteinG', 'carbsG', 'fatG', 'fiberG', 'calciumMg'])}
+        {describeNutrients(recipe, ['kcal', 'proteinG', 'carbsG', 'fatG'])}
+      </Text>
+      <Text inherit c="dimmed">
+        {describeNutrients(recipe, ['fiberG', 'calciumMg'])}
       </Text>
       <Text inherit c="dimmed">
         {joinDetails([
@@ -32,21 +38,23 @@ function RecipeFacts({ recipe }: { recipe: Recipe }): ReactNode {
 /** Everything that the patient reads about an item, except its title. */
 export function ItemDetails({ item }: { item: PlanItem }): ReactNode {
   return (
-    <Stack gap="0.6em">
-      {item.kind === 'meal' && <RecipeFacts recipe={item} />}
-      {item.kind === 'exercise' && (
-        <Text inherit fw={600}>
-          {joinDetails([item.exerciseType, describeExercise(item)])}
-        </Text>
-      )}
-      <Markdown source={item.bodyMd} />
-      {item.videoUrl && (
-        <Anchor inherit href={item.videoUrl} target="_blank" rel="noreferrer">
-          {item.videoUrl}
-        </Anchor>
-      )}
+    <Stack gap="1.2em">
+      <Stack gap="0.6em" style={UNBROKEN_STYLE}>
+        {item.kind === 'meal' && <RecipeFacts recipe={item} />}
+        {item.kind === 'exercise' && (
+          <Text inherit fw={600}>
+            {joinDetails([item.exerciseType, describeExercise(item)])}
+          </Text>
+        )}
+        <Markdown source={item.bodyMd} />
+        {item.videoUrl && (
+          <Anchor inherit href={item.videoUrl} target="_blank" rel="noreferrer">
+            {item.videoUrl}
+          </Anchor>
+        )}
+      </Stack>
       {item.alternatives.map((alternative) => (
-        <Stack key={alternative.id} gap="0.4em" mt="0.4em">
+        <Stack key={alternative.id} gap="0.4em" style={UNBROKEN_STYLE}>
           <Title order={3} fz="1.1em" lh={1.3}>
             Or instead: {alternative.title}
           </Title>

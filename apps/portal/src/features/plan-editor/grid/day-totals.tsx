@@ -8,7 +8,7 @@ import { useEditor } from '../editor-context';
 import { NUTRIENT_UNITS } from '../item-text';
 import classes from './day-totals.module.css';
 
-const SHORT_UNITS = { ...NUTRIENT_UNITS, calciumMg: 'mg Ca' };
+const SHORT_UNITS = { ...NUTRIENT_UNITS, calciumMg: 'mg\u00A0Ca' };
 
 function NutrientTotal({ total }: { total: PlannedTotal }): ReactNode {
   const { nutrient, amount, target, isComplete, deviation } = total;

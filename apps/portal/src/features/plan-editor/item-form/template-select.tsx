@@ -36,6 +36,7 @@ export function TemplateSelect({ kind, onSelect }: TemplateSelectProps): ReactNo
         templatesQuery.isSuccess ? 'No templates match.' : 'Templates haven’t loaded yet.'
       }
       maxDropdownHeight={360}
+      comboboxProps={{ keepMounted: false }}
       renderOption={({ option }) => {
         const template = templates.find(({ id }) => id === option.value);
         return template && <TemplateLabel template={template} />;

@@ -98,7 +98,7 @@
     display: flex;
     align-items: center;
     max-height: 6rem;
-    margin-bottom: -0.5rem;
+    margin-block: 0 -0.25rem;
   }
 
   .template {

@@ -32,10 +32,14 @@ export function TemplatePanel(): ReactNode {
   const [category, setCategory] = useState<TemplateCategory>(
     plan && items.length === 0 ? 'program' : 'meal',
   );
-  const { search, setSearch, templatesQuery } = useTemplateSearch(category);
+  const { search, setSearch, templatesQuery } = useTemplateSearch(category, {
+    shouldSearchAllCategories: true,
+  });
+  const isSearching = search.trim() !== '';
 
   const dates = listDates(getWeekRange(selection.date)).filter(isDateEditable);
-  const rows = listCategoryRows(category);
+  const hasMealChoice = isSearching || category === 'meal';
+  const rows = listCategoryRows(hasMealChoice ? 'meal' : category);
   const date = dates.includes(selection.date) ? selection.date : dates[0];
   const row = rows.includes(selection.row) ? selection.row : (rows[0] ?? selection.row);
   const cell = date ? { date, row } : null;
@@ -52,13 +56,15 @@ export function TemplatePanel(): ReactNode {
           value={search}
           onChange={setSearch}
         />
-        <SegmentedControl
-          aria-label="Template type"
-          data={CATEGORY_OPTIONS}
-          value={category}
-          classNames={{ control: classes.category, label: classes.categoryLabel }}
-          onChange={setCategory}
-        />
+        {!isSearching && (
+          <SegmentedControl
+            aria-label="Template type"
+            data={CATEGORY_OPTIONS}
+            value={category}
+            classNames={{ control: classes.category, label: classes.categoryLabel }}
+            onChange={setCategory}
+          />
+        )}
         <div className={classes.destination}>
           {date ? 'Adding to' : 'This week has passed.'}
           {date && (
@@ -69,7 +75,7 @@ export function TemplatePanel(): ReactNode {
               onChange={(value) => setSelection({ date: value, row })}
             />
           )}
-          {date && category === 'meal' && (
+          {date && hasMealChoice && (
             <InlineSelect
               label="Meal to add to"
               value={row}
@@ -86,8 +92,8 @@ export function TemplatePanel(): ReactNode {
               <TemplateList templates={flattenPages(data)} cell={cell} />
             ) : (
               <Text c="dimmed" py="sm">
-                {search
-                  ? 'Nothing of this type matches. Try another word or type.'
+                {isSearching
+                  ? 'No templates match. Try another word.'
                   : 'No templates of this type yet. Admins can save any item, day or week as one.'}
               </Text>
             )

@@ -12,12 +12,15 @@ interface TemplateSearch {
   templatesQuery: ReturnType<typeof useTemplatesQuery>;
 }
 
-export function useTemplateSearch(category: TemplateCategory | undefined): TemplateSearch {
+export function useTemplateSearch(
+  category: TemplateCategory | undefined,
+  { shouldSearchAllCategories = false } = {},
+): TemplateSearch {
   const [search, setSearch] = useState('');
   const [debouncedSearch] = useDebouncedValue(search.trim(), SEARCH_DELAY_MS);
-  return {
-    search,
-    setSearch,
-    templatesQuery: useTemplatesQuery({ category, search: debouncedSearch }),
-  };
+  const templatesQuery = useTemplatesQuery({
+    search: debouncedSearch,
+    category: shouldSearchAllCategories && debouncedSearch ? undefined : category,
+  });
+  return { search, setSearch, templatesQuery };
 }

@@ -49,7 +49,7 @@
 
 .day {
   display: grid;
-  grid-template-columns: 78pt 6fr 5fr;
+  grid-template-columns: 78pt 1fr 1fr;
   align-items: start;
   gap: 10pt;
   padding-block: 9pt;
@@ -59,7 +59,7 @@
 
 .day dl {
   display: grid;
-  grid-template-columns: 52pt minmax(0, 1fr);
+  grid-template-columns: 55pt minmax(0, 1fr);
   row-gap: 2pt;
 }
 
@@ -83,7 +83,10 @@
 }
 
 .item {
-  padding-block: 8pt 12pt;
+  margin-bottom: 12pt;
+}
+
+.item h2 {
+  padding-top: 8pt;
   border-top: 0.5pt solid var(--color-border);
-  break-inside: avoid;
 }
