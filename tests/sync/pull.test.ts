@@ -146,3 +146,13 @@ describe('plan changes', () => {
     ]);
   });
 });
+
+test('a changed target is listed while the note of the first version is unseen', async () => {
+  await publishPlan(app.admin, patient.id, { items: [buildPlanItem()], note: 'Welcome' });
+  await device.refresh();
+
+  await publishPlan(app.admin, patient.id, { targets: { kcal: 1_600 } });
+  await device.refresh();
+
+  expect(getTargetChanges(device.getState().cache.plan)).toMatchObject([{ value: 1_600 }]);
+});

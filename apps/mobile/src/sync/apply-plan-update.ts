@@ -44,7 +44,10 @@ export function applyPlanUpdate(cache: Cache, update: PlanUpdate): Cache {
   if (cache.plan.version === summary.version) return { ...cache, planItems };
 
   const seenItems = cache.plan.isSeen ? cache.planItems : revertPlanChanges(cache);
-  const seenTargets = cache.plan.isSeen ? getLatestTargets(cache.plan) : cache.plan.previousTargets;
+  const cachedTargets = getLatestTargets(cache.plan);
+  const seenTargets = cache.plan.isSeen
+    ? cachedTargets
+    : (cache.plan.previousTargets ?? cachedTargets);
   const planChanges = diffPlanItems(seenItems, planItems);
   const plan = { ...summary, previousTargets: seenTargets };
   const isSeen = planChanges.length === 0 && getTargetChanges(plan).length === 0 && !plan.note;
