@@ -26,6 +26,7 @@ export function formatSummary(services: Service[]): string {
     'Test logins: enter an address, request a code, and read it in the mail inbox.',
     ...formatRows(TEST_LOGINS),
     '',
+    '`npm run dev:seed-history` adds a patient with 90 days of records.',
     'The sample plans are not clinical advice.',
     '',
   ].join('\n');

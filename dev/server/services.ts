@@ -8,7 +8,6 @@ export interface Service {
   command: string;
   cwd?: string;
   env?: Record<string, string>;
-  raw?: boolean;
   ports: number[];
   urls: Record<string, string>;
 }
@@ -30,10 +29,11 @@ function createMobileService({ publicHost, bindAddress, ports, urls }: DevSettin
       // Otherwise Expo downloads the standalone debugger and advertises Metro over Bonjour.
       EXPO_UNSTABLE_HEADLESS: '1',
     },
-    // Expo needs the terminal for its QR code and key commands.
-    raw: true,
     ports: [ports.mobile],
-    urls: { 'Phone preview': urls.preview, Metro: `http://${publicHost}:${ports.mobile}` },
+    urls: {
+      'Phone preview': urls.preview,
+      'Metro, for a phone': `exp://${publicHost}:${ports.mobile}`,
+    },
   };
 }
 

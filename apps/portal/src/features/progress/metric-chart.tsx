@@ -103,7 +103,7 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
       <Tooltip
         filterNull={false}
         isAnimationActive={false}
-        cursor={{ stroke: 'var(--color-border)' }}
+        cursor={!isBarChart && { stroke: 'var(--color-border)' }}
         content={({ label }) => <PointTooltip point={points.find(({ date }) => date === label)} />}
       />
       {isBarChart ? (
@@ -114,6 +114,7 @@ export function MetricChart({ series, tone }: { series: MetricSeries; tone: Tone
           stroke={hasOutlinedBars ? color : 'none'}
           strokeWidth={isWeek ? 1.5 : 1}
           radius={9}
+          maxBarSize={28}
           activeBar={{ fill: color, fillOpacity: 1 }}
           isAnimationActive={false}
         />
