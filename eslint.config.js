@@ -93,4 +93,9 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': 'off',
     },
   },
+  {
+    // Expo loads config plugins as CommonJS.
+    files: ['*/mobile/**/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 );
