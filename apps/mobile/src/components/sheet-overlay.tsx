@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,7 @@ export function SheetOverlay({
 
   useEffect(() => {
     Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
     // Android calls the latest listener first, so the topmost sheet receives the event.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();

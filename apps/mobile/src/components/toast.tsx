@@ -22,7 +22,7 @@ export function Toast({
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactElement {
   const { colors, shadows } = useTheme();
-  const { tabBarInset } = useLayout();
+  const { tabBarInset, listPaneWidth } = useLayout();
   useAnnouncement(message);
   // Clears the floating button, the message input and a detail screen's pinned actions.
   const bottom = tabBarInset + SIZE.floatingButton + SPACING.xl;
@@ -31,7 +31,7 @@ export function Toast({
     <KeyboardStickyView
       offset={{ opened: tabBarInset }}
       pointerEvents="box-none"
-      style={[styles.container, { bottom }]}
+      style={[styles.container, { bottom, width: listPaneWidth }]}
     >
       <Animated.View
         entering={FadeInDown}
@@ -67,7 +67,7 @@ export function Toast({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center' },
+  container: { position: 'absolute', left: 0, paddingHorizontal: SPACING.lg, alignItems: 'center' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -62,7 +62,9 @@ export function TabBarItem({
 
 const styles = StyleSheet.create({
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '18%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

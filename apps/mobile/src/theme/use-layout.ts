@@ -6,7 +6,11 @@ import { SIZE, SPACING } from './dimensions';
 // The height condition excludes phones in landscape.
 const TABLET_MIN_SIZE = { width: 700, height: 500 };
 
+const NARROW_PANE_WIDTH = 375;
+
 interface Layout {
+  /** True when the list pane is as narrow as a small phone. */
+  isNarrow: boolean;
   /** True when the window has room for a list and its details side by side. */
   isTablet: boolean;
   /** True when both panes have their full width, as on a tablet in landscape. */
@@ -27,12 +31,14 @@ export function useLayout(): Layout {
   const isTablet = width >= TABLET_MIN_SIZE.width && height >= TABLET_MIN_SIZE.height;
   const isWideTablet = isTablet && width / 2 >= SIZE.tabletList;
   const fullPaneWidth = SIZE.tabletList + 2 * SPACING.xl;
+  const listPaneWidth = isTablet ? Math.min(fullPaneWidth, Math.round(width / 2)) : width;
   const bottomInset = Math.max(insets.bottom, SPACING.md);
   return {
+    isNarrow: listPaneWidth < NARROW_PANE_WIDTH,
     isTablet,
     isWideTablet,
     margin: isWideTablet ? SPACING.xl : SPACING.lg,
-    listPaneWidth: isTablet ? Math.min(fullPaneWidth, Math.round(width / 2)) : width,
+    listPaneWidth,
     bottomInset,
     tabBarInset: bottomInset + SIZE.tabBar,
   };

@@ -9,6 +9,7 @@ test.each([
   ['1,5 dl milk', '1,5 dl', ' milk'],
   ['50-100g ginger', '50-100g', ' ginger'],
   ['1 large onion', '1', ' large onion'],
+  ['1 15 oz can tomatoes', '1', ' 15 oz can tomatoes'],
   ['2% milk', '', '2% milk'],
   ['Salt to taste', '', 'Salt to taste'],
 ])('splits "%s" after "%s"', (line, amount, remainder) => {

@@ -1,4 +1,4 @@
-const QUANTITY = String.raw`[\d¼-¾⅐-⅞](?:[\d¼-¾⅐-⅞.,/–-]| (?=[\d¼-¾⅐-⅞]))*`;
+const QUANTITY = String.raw`[\d¼-¾⅐-⅞](?:[\d¼-¾⅐-⅞.,/–-]| (?=\d/|[¼-¾⅐-⅞]))*`;
 const UNIT = 'k?g|[md]?l|oz|lbs?|tsp|tbsp|(?:cup|teaspoon|tablespoon|gram|ounce|pound)s?';
 const LEADING_AMOUNT_PATTERN = new RegExp(String.raw`^${QUANTITY}(?: ?(?:${UNIT})\.?)?(?= )`, 'i');
 const FRACTION_SYMBOLS: Record<string, string> = {

@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BrandLogo, Button, Callout, DetailScreen, ScreenTitle } from '../../components';
 import { describeError } from '../../i18n';
 import { useProfile, useSessionActions } from '../../store';
+import { SPACING } from '../../theme';
 import { DisclaimerCard } from './disclaimer-card';
 
 export function AcceptDisclaimerScreen(): ReactElement {
@@ -32,11 +34,17 @@ export function AcceptDisclaimerScreen(): ReactElement {
         </>
       }
     >
-      <ScreenTitle
-        title={t('disclaimer.title')}
-        subtitle={t('disclaimer.introduction', { clinicName })}
-      />
+      <View style={styles.title}>
+        <ScreenTitle
+          title={t('disclaimer.title')}
+          subtitle={t('disclaimer.introduction', { clinicName })}
+        />
+      </View>
       <DisclaimerCard />
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+});

@@ -7,14 +7,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import {
   DetailScreen,
   EmptyState,
-  ListCard,
   ScreenTitle,
   SectionHeader,
   useDetailListStyle,
 } from '../../components';
 import { usePatientActions, usePlan, usePlanChanges, useTimeZone } from '../../store';
 import { SPACING } from '../../theme';
-import { ItemChangeRow } from './item-change-row';
+import { ItemChangeCard } from './item-change-card';
 import { PlanNote } from './plan-note';
 import { TargetChanges } from './target-changes';
 
@@ -62,11 +61,9 @@ export function PlanChangesScreen(): ReactElement {
         renderItem={({ item: [date, changes] }) => (
           <View style={styles.day}>
             <SectionHeader title={formatDate(date, 'medium')} />
-            <ListCard>
-              {changes.map((change) => (
-                <ItemChangeRow key={change.item.id} change={change} />
-              ))}
-            </ListCard>
+            {changes.map((change) => (
+              <ItemChangeCard key={change.item.id} change={change} />
+            ))}
           </View>
         )}
       />

@@ -10,7 +10,7 @@ export interface OpenableCardProps {
   onOpen: () => void;
 }
 
-interface PlanItemCardProps extends OpenableCardProps {
+interface PlanItemCardProps extends Partial<OpenableCardProps> {
   tone: Tone;
   overline: string;
   title: string;
@@ -30,26 +30,35 @@ export function PlanItemCard({
   onOpen,
 }: PlanItemCardProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <Card style={[styles.card, { borderColor: isSelected ? colors.accent : colors.surface }]}>
-      {leading}
-      <Touchable aria-selected={isSelected} onPress={onOpen} style={styles.details}>
-        <View style={styles.topRow}>
-          <View style={styles.labels}>
-            <Text variant="label" weight="semibold" color={tone} style={styles.overline}>
-              {overline}
-            </Text>
-            {pills}
-          </View>
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
+  const details = (
+    <>
+      <View style={styles.topRow}>
+        <View style={styles.labels}>
+          <Text variant="label" weight="semibold" color={tone} style={styles.overline}>
+            {overline}
+          </Text>
+          {pills}
         </View>
-        <Text weight="semibold" numberOfLines={3}>
-          {title}
-        </Text>
+        {onOpen && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      </View>
+      <Text weight="semibold">{title}</Text>
+      {summary ? (
         <Text variant="label" color="textSecondary">
           {summary}
         </Text>
-      </Touchable>
+      ) : null}
+    </>
+  );
+  return (
+    <Card style={[styles.card, { borderColor: isSelected ? colors.accent : colors.surface }]}>
+      {leading}
+      {onOpen ? (
+        <Touchable aria-selected={isSelected} onPress={onOpen} style={styles.details}>
+          {details}
+        </Touchable>
+      ) : (
+        <View style={styles.details}>{details}</View>
+      )}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CompactText, GradientBackground, useColumnStyle } from '../../components';
 import { useCurrentDate } from '../../store';
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, useLayout } from '../../theme';
 import { HeaderActions, type DayHeaderProps } from './header-actions';
 
 const FADE_DURATION_MS = 150;
@@ -24,13 +24,14 @@ function useRelativeDayName(date: CalendarDate): string | null {
 
 export function ExpandedHeader(props: DayHeaderProps): ReactElement {
   const dayName = useRelativeDayName(props.date);
+  const { isNarrow } = useLayout();
   return (
     <View style={styles.row}>
       <View style={styles.titles}>
         <CompactText variant="label" weight="medium" color="textSecondary">
           {formatDate(props.date, dayName ? 'long' : 'longWeekday')}
         </CompactText>
-        <CompactText role="heading" variant="display">
+        <CompactText role="heading" variant={isNarrow ? 'title' : 'display'}>
           {dayName ?? formatDate(props.date, 'monthDay')}
         </CompactText>
       </View>

@@ -8,8 +8,6 @@ import { Button, IconButton } from '../../components';
 import { useCurrentDate, usePlan } from '../../store';
 import { SPACING, useLayout } from '../../theme';
 
-const MIN_WIDTH_FOR_LABEL = 375;
-
 export interface DayHeaderProps {
   date: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
@@ -21,12 +19,11 @@ export function HeaderActions({
   isCollapsed = false,
 }: DayHeaderProps & { isCollapsed?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { listPaneWidth } = useLayout();
+  const { isNarrow } = useLayout();
   const currentDate = useCurrentDate();
   const hasPlan = usePlan() !== null;
   const variant = isCollapsed ? 'plain' : 'surface';
-  const hasRoomForLabel =
-    !isCollapsed && date === currentDate && listPaneWidth >= MIN_WIDTH_FOR_LABEL;
+  const hasRoomForLabel = !isCollapsed && date === currentDate && !isNarrow;
   const shoppingProps = {
     icon: 'basket-outline',
     label: t('shopping.title'),

@@ -1,8 +1,8 @@
 export const planChanges = {
   updated: 'Your plan was updated',
-  count_zero: 'See note',
-  count_one: '{{count}} change',
-  count_other: '{{count}} changes',
+  count_zero: 'See\u00A0note',
+  count_one: '{{count}}\u00A0change',
+  count_other: '{{count}}\u00A0changes',
   dismiss: 'Dismiss the plan update',
   title: 'What changed',
   published: 'Updated {{date}} by {{name}}',

@@ -4,9 +4,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components';
+import { IconTile } from '../../components';
 import { i18n } from '../../i18n';
 import { formatExerciseSummary, formatMealSummary } from '../plan/format-plan-item';
+import { PlanItemCard } from '../plan/plan-item-card';
 import { ChangePill } from './change-pill';
 
 const KIND_ICONS = {
@@ -30,19 +31,21 @@ function describeChange(change: PlanItemChange): string {
   return i18n.t('planChanges.changedValue', { value, previousValue });
 }
 
-export function ItemChangeRow({ change }: { change: PlanItemChange }): ReactElement {
+export function ItemChangeCard({ change }: { change: PlanItemChange }): ReactElement {
   const { t } = useTranslation();
   const { item } = change;
+  const { icon, tone } = KIND_ICONS[item.kind];
   const hasDetails =
     change.type !== 'removed' && (item.kind === 'meal' || item.kind === 'exercise');
   return (
-    <ListRow
-      {...KIND_ICONS[item.kind]}
+    <PlanItemCard
+      tone={tone}
+      leading={<IconTile icon={icon} tone={tone} />}
       overline={t(`plan.rows.${getPlanRow(item)}`)}
       title={item.title}
-      subtitle={describeChange(change)}
-      trailing={<ChangePill itemId={item.id} />}
-      onPress={hasDetails ? () => router.navigate(`/plan-items/${item.id}`) : undefined}
+      summary={describeChange(change)}
+      pills={<ChangePill itemId={item.id} />}
+      onOpen={hasDetails ? () => router.navigate(`/plan-items/${item.id}`) : undefined}
     />
   );
 }
