@@ -21,6 +21,11 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove: jest.fn() }),
 }));
 
+// The entry that Metro uses. In the CommonJS build, Babel does not recognize the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 // require.context exists only in Metro.
 jest.mock('../../../apps/mobile/src/route-context', () => jest.requireActual('./route-context'));
 

@@ -63,9 +63,9 @@ export function JournalEditorScreen(): ReactElement {
     setIsSaved(await awaitWrite(saveJournalEntry({ ...content, id, createdAt })));
   }
 
-  // The mood field cannot take focus, and a long entry has scrolled its error out of view.
-  function reportMissingMood({ mood }: FieldErrors<JournalFormValues>): void {
-    if (mood) showToast({ message: t('journal.errors.moodAbove') });
+  // The mood field cannot take focus, so only a title error scrolls it back into view.
+  function reportMissingMood({ mood, title }: FieldErrors<JournalFormValues>): void {
+    if (mood && !title) showToast({ message: t('journal.errors.moodAbove') });
   }
 
   return (

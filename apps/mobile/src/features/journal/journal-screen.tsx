@@ -14,6 +14,7 @@ import {
 import { useSyncStatus } from '../../store';
 import { useLayout } from '../../theme';
 import { OfflineIndicator } from '../sync-status/offline-indicator';
+import { useIsFirstSyncRunning } from '../sync-status/use-is-first-sync-running';
 import { useSyncRefresh } from '../sync-status/use-sync-refresh';
 import { JournalCard } from './journal-card';
 import { JournalEntryDetail } from './journal-entry-detail';
@@ -23,6 +24,7 @@ export function JournalScreen(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { isOnline, errorReason, hasSynced } = useSyncStatus();
+  const isLoading = useIsFirstSyncRunning();
   const listStyle = useTabListStyle();
   const refreshProps = useSyncRefresh();
   const entries = useListedJournalEntries();
@@ -36,7 +38,7 @@ export function JournalScreen(): ReactElement {
   }
 
   function renderEmptyList(): ReactElement | null {
-    if (!hasSynced) return isServerReachable ? <LoadingState /> : null;
+    if (!hasSynced) return isLoading ? <LoadingState /> : null;
     return (
       <EmptyState
         icon="book-outline"

@@ -46,7 +46,10 @@ export function MoodField({ value, error, onChange }: MoodFieldProps): ReactElem
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: 6 },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '16%',
+    paddingHorizontal: 2,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,

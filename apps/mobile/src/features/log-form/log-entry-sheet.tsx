@@ -33,7 +33,7 @@ export function LogEntrySheet({ target, onClose, onDelete }: LogEntrySheetProps)
   async function saveEntry(entry: LogEntry): Promise<void> {
     if (!(await awaitWrite(saveLogEntry(entry)))) return;
     // Save covers one tab, so text on another tab keeps the sheet open instead of being lost.
-    const remainingValues = getRemainingFormValues(getValues(), randomUUID());
+    const remainingValues = getRemainingFormValues(getValues(), entry.type, randomUUID());
     showToast({ message: t(remainingValues ? 'logForm.otherTabUnsaved' : 'logForm.saved') });
     if (remainingValues) reset(remainingValues, { keepDefaultValues: true });
     else onClose();

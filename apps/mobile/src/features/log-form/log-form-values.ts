@@ -13,6 +13,7 @@ const EMPTY_TEXTS_BY_TYPE = {
   body: { weight: '', waist: '', bpSys: '', bpDia: '' },
   water: { water: '' },
   sleep: { sleepHours: '', sleepMinutes: '', sleepQuality: '' },
+  active_energy: {},
 };
 
 const LOG_FORM_TYPES = ['food', 'activity', 'steps', 'body', 'water', 'sleep'] as const;
@@ -89,9 +90,13 @@ export function getEntryFormValues(entry: EditableLogEntry, unitSystem: UnitSyst
   };
 }
 
-/** The form after `saved.type` was saved, on another tab that has typed text. Null without one. */
-export function getRemainingFormValues(saved: LogFormValues, id: string): LogFormValues | null {
-  const remaining = { ...saved, ...EMPTY_TEXTS_BY_TYPE[saved.type], id, note: '' };
+/** The form after `savedType` was saved, on another tab that has typed text. Null without one. */
+export function getRemainingFormValues(
+  form: LogFormValues,
+  savedType: LogType,
+  id: string,
+): LogFormValues | null {
+  const remaining = { ...form, ...EMPTY_TEXTS_BY_TYPE[savedType], id, note: '' };
   const type = LOG_FORM_TYPES.find((candidate) =>
     Object.entries(remaining).some(
       ([name, text]) => name in EMPTY_TEXTS_BY_TYPE[candidate] && text !== '',

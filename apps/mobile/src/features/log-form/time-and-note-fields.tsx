@@ -60,7 +60,7 @@ export function TimeAndNoteFields({ control, isDateFixed }: TimeAndNoteFieldsPro
             control={control}
             name="note"
             label={t('logForm.fields.note')}
-            placeholder={t('logForm.notePlaceholder')}
+            placeholder={t('logForm.optionalPlaceholder')}
           />
         </FieldPair>
       )}

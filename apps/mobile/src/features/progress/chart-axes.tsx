@@ -9,11 +9,17 @@ import type { ChartScale } from './chart-geometry';
 export const VALUE_AXIS_WIDTH = 50;
 const TICK_LABEL_HEIGHT = 24;
 
-export function ValueAxis({ scale }: { scale: ChartScale }): ReactElement[] {
+export function ValueAxis({
+  scale,
+  suffix,
+}: {
+  scale: ChartScale;
+  suffix: string;
+}): ReactElement[] {
   return scale.ticks.map((tick) => (
     <View key={tick} style={[styles.tick, { top: scale.getY(tick) - TICK_LABEL_HEIGHT / 2 }]}>
       <CompactText variant="caption" weight="regular" color="textSecondary" align="right">
-        {formatNumber(tick, 1)}
+        {formatNumber(tick, 1) + suffix}
       </CompactText>
     </View>
   ));

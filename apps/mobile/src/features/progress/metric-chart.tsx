@@ -51,7 +51,7 @@ export function MetricChart({
       }
     >
       <View aria-hidden>
-        <ValueAxis scale={scale} />
+        <ValueAxis scale={scale} suffix={metric === 'sleepMin' ? ` ${series.unitSymbol}` : ''} />
         <View
           onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
           style={styles.plot}

@@ -9,10 +9,18 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
-import { Card, DetailScreen, SegmentedControl, SplitView, TabScreen } from '../../components';
+import {
+  Card,
+  DetailScreen,
+  LoadingState,
+  SegmentedControl,
+  SplitView,
+  TabScreen,
+} from '../../components';
 import { useCurrentDate, useDaySummaries, useProfile } from '../../store';
 import { SPACING, useLayout } from '../../theme';
 import { OfflineIndicator } from '../sync-status/offline-indicator';
+import { useIsFirstSyncRunning } from '../sync-status/use-is-first-sync-running';
 import { useSyncRefresh } from '../sync-status/use-sync-refresh';
 import { DayDetails } from './day-details';
 import { describePoint } from './describe-point';
@@ -28,6 +36,7 @@ export function ProgressScreen(): ReactElement | null {
   const { isTablet } = useLayout();
   const { unitSystem } = useProfile();
   const currentDate = useCurrentDate();
+  const isLoading = useIsFirstSyncRunning();
   const refreshProps = useSyncRefresh();
   const [groupName, setGroupName] = useState<MetricGroupName>('calories');
   const [metric, setMetric] = useState<ProgressMetric>('kcalEaten');
@@ -81,7 +90,11 @@ export function ProgressScreen(): ReactElement | null {
           value={dayCount}
           onChange={setDayCount}
         />
-        <SeriesSummary series={series} targetText={selectedPoint.targetText} />
+        {isLoading ? (
+          <LoadingState />
+        ) : (
+          <SeriesSummary series={series} targetText={selectedPoint.targetText} />
+        )}
         <MetricChart
           metric={metric}
           series={series}
