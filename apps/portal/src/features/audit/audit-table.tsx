@@ -4,27 +4,23 @@ import { formatDateTime } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoEye, IoPencil } from 'react-icons/io5';
 
-import { DataTable } from '../../components/data-table';
+import { DataTable, DataTableHead } from '../../components/data-table';
 import { IconTile } from '../../components/icon-tile';
 import { useSession } from '../session/use-session';
 import { AUDIT_ACTION_LABELS, isReadAction } from './audit-actions';
+
+const COLUMNS = [
+  { label: 'Clinic time', width: '22%' },
+  { label: 'Staff member' },
+  { label: 'Action', width: '28%' },
+  { label: 'Patient' },
+];
 
 export function AuditTable({ events }: { events: readonly AuditEvent[] }): ReactNode {
   const { clinic } = useSession();
   return (
     <DataTable aria-label="Audit log">
-      <thead>
-        <tr>
-          <th scope="col" style={{ width: '22%' }}>
-            Clinic time
-          </th>
-          <th scope="col">Staff member</th>
-          <th scope="col" style={{ width: '28%' }}>
-            Action
-          </th>
-          <th scope="col">Patient</th>
-        </tr>
-      </thead>
+      <DataTableHead columns={COLUMNS} />
       <tbody>
         {events.map((event) => (
           <tr key={event.id}>

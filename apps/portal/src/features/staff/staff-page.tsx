@@ -1,15 +1,23 @@
-import { Button, VisuallyHidden } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoPersonAddOutline } from 'react-icons/io5';
 
 import { useStaffListQuery } from '../../api/staff';
 import { Card } from '../../components/card';
-import { DataTable } from '../../components/data-table';
+import { DataTable, DataTableHead } from '../../components/data-table';
 import { Page } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { AddStaffDialog } from './add-staff-dialog';
 import { StaffRow } from './staff-row';
+
+const COLUMNS = [
+  { label: 'Name' },
+  { label: 'Status', width: '12%' },
+  { label: 'Role', width: '12%' },
+  { label: 'Access', width: '37%' },
+  { label: 'Actions', width: 'var(--control-height)', isLabelHidden: true },
+];
 
 export function StaffPage(): ReactNode {
   const staffQuery = useStaffListQuery();
@@ -28,23 +36,7 @@ export function StaffPage(): ReactNode {
         <QueryState query={staffQuery}>
           {(staffList) => (
             <DataTable aria-label="Staff">
-              <thead>
-                <tr>
-                  <th scope="col">Name</th>
-                  <th scope="col" style={{ width: '12%' }}>
-                    Status
-                  </th>
-                  <th scope="col" style={{ width: '12%' }}>
-                    Role
-                  </th>
-                  <th scope="col" style={{ width: '37%' }}>
-                    Access
-                  </th>
-                  <th scope="col" style={{ width: 'var(--control-height)' }}>
-                    <VisuallyHidden>Actions</VisuallyHidden>
-                  </th>
-                </tr>
-              </thead>
+              <DataTableHead columns={COLUMNS} />
               <tbody>
                 {staffList.map((staff) => (
                   <StaffRow key={staff.id} staff={staff} />
