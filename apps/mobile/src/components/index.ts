@@ -22,6 +22,7 @@ export { ListCard } from './list-card';
 export { ListRow } from './list-row';
 export { Markdown } from './markdown/markdown';
 export { navigateBack } from './navigation-bar';
+export { OpenAppButton } from './open-app-button';
 export { PickerField } from './picker-field';
 export { Pill } from './pill';
 export { ScreenTitle } from './screen-title';

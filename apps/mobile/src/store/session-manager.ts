@@ -16,6 +16,7 @@ export interface SessionActions {
   /** Needs the network, and rejects with an `ApiError`. */
   acceptDisclaimer: () => Promise<void>;
   completeOnboarding: () => void;
+  setUnlocked: (isUnlocked: boolean) => void;
   /** Erases all of her data from the device, unsent records included. Works offline. */
   signOut: () => Promise<void>;
   /** Handles a 401: erases the cache and keeps unsent records for her next sign-in. */
@@ -88,7 +89,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
       runTransition(async () => {
         // With full storage the session still works, until the app is closed.
         await ignoreError(writeStoredSession(adapters, session));
-        store.setState({ isNewSignIn: true });
+        store.setState({ isNewSignIn: true, isUnlocked: true });
         await openSession(session);
         void refresh();
       }),
@@ -104,6 +105,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
       });
     },
     completeOnboarding: () => store.setState({ isNewSignIn: false }),
+    setUnlocked: (isUnlocked) => store.setState({ isUnlocked }),
     signOut: () =>
       runTransition(async () => {
         const { token } = store.getState();

@@ -11,6 +11,8 @@ export interface SessionState {
   endReason: SessionEndReason | null;
   /** True from a sign-in until onboarding is completed. False for a restored session. */
   isNewSignIn: boolean;
+  /** True after a sign-in or an unlock. The app lock, if it is on, clears it in the background. */
+  isUnlocked: boolean;
   token: string | null;
   api: PatientApi;
   /** Closed but still set after sign-out, so that screens can render while they animate out. */
@@ -24,6 +26,7 @@ export function createSessionStore(anonymousApi: PatientApi): SessionStore {
     status: 'restoring',
     endReason: null,
     isNewSignIn: false,
+    isUnlocked: false,
     token: null,
     api: anonymousApi,
     patientData: null,

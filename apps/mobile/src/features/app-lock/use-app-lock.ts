@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
 
 import { useDeviceAdapters } from '../../device/device-adapters-context';
 import { isSystemPromptOpen } from '../../device/system-prompt';
-import { usePersistedValue, useSession } from '../../store';
+import { usePersistedValue, useSession, useSessionActions } from '../../store';
 import { APP_LOCK_SETTING } from './app-lock-setting';
 
 // Android sends no event when she leaves the app from inside a prompt, so the exemption expires.
@@ -17,12 +17,18 @@ interface AppLockState {
   unlock: () => void;
 }
 
-/** While the lock is on, locks at launch and whenever the app enters the background. */
+/** Screens stay mounted under the lock, so they check this before treating content as seen. */
+export function useIsAppLocked(): boolean {
+  const [isEnabled] = usePersistedValue(APP_LOCK_SETTING);
+  return !useSession().isUnlocked && isEnabled;
+}
+
+/** While the lock is on, locks whenever the app enters the background. */
 export function useAppLock(): AppLockState {
   const { clock } = useDeviceAdapters();
-  const { isNewSignIn } = useSession();
+  const { setUnlocked } = useSessionActions();
   const [isEnabled] = usePersistedValue(APP_LOCK_SETTING);
-  const [isLocked, setIsLocked] = useState(isEnabled && !isNewSignIn);
+  const isLocked = useIsAppLocked();
   const [isCovered, setIsCovered] = useState(false);
 
   useEffect(() => {
@@ -35,14 +41,14 @@ export function useAppLock(): AppLockState {
         // On iOS a prompt only makes the app inactive, so `background` means that she left.
         const isOwnPrompt = Platform.OS === 'android' && isSystemPromptOpen();
         if (isOwnPrompt) lockDeadlineMs = nowMs + SYSTEM_PROMPT_TIMEOUT_MS;
-        else setIsLocked(true);
+        else setUnlocked(false);
       } else if (appState === 'active') {
-        if (nowMs > lockDeadlineMs) setIsLocked(true);
+        if (nowMs > lockDeadlineMs) setUnlocked(false);
         lockDeadlineMs = Infinity;
       }
     });
     return () => subscription.remove();
-  }, [clock, isEnabled]);
+  }, [clock, isEnabled, setUnlocked]);
 
-  return { isLocked, isCovered: isEnabled && isCovered, unlock: () => setIsLocked(false) };
+  return { isLocked, isCovered: isEnabled && isCovered, unlock: () => setUnlocked(true) };
 }

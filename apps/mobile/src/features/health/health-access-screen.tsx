@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen, useToast } from '../../components';
+import { DetailScreen, OpenAppButton, useToast } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
 import { useHealthSyncState } from '../../store';
 import { HealthAccessForm } from './health-access-form';
-import { OpenAppButton } from './open-app-button';
 import { useHealthStoreName } from './use-health-store-name';
 
 /** Health access as it is reopened from Settings. */

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Callout } from '../../components';
+import { Callout, OpenAppButton } from '../../components';
 import { useHealthSyncState } from '../../store';
-import { OpenAppButton } from './open-app-button';
 import { useHealthStoreName } from './use-health-store-name';
 
 const HEALTH_CONNECT_INSTALL_URL = 'market://details?id=com.google.android.apps.healthdata';

@@ -1,25 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS } from '@sorrel/contracts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Callout,
-  Card,
-  DetailScreen,
-  Footnote,
-  TextField,
-  useToast,
-} from '../../components';
+import { Button, Callout, Card, DetailScreen, Footnote, useToast } from '../../components';
 import { describeError } from '../../i18n';
+import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
 import { usePatientActions, useProfile } from '../../store';
 import { SPACING } from '../../theme';
 import { BirthDateField } from './birth-date-field';
 import { HeightField } from './height-field';
+import { NameField } from './name-field';
 import { createProfileFormSchema, getProfileFormValues } from './profile-form-schema';
 import { UnitsField } from './units-field';
 
@@ -27,7 +20,7 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const profile = useProfile();
-  const { control, handleSubmit, getValues, reset } = useForm({
+  const { control, formState, handleSubmit, getValues, reset } = useForm({
     resolver: zodResolver(createProfileFormSchema(profile.heightCm)),
     // On a tablet this screen stays mounted, so unedited fields follow changes from the server.
     values: getProfileFormValues(profile),
@@ -60,22 +53,7 @@ export function ProfileScreen(): ReactElement {
       }
     >
       <Card style={styles.fields}>
-        <Controller
-          control={control}
-          name="name"
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <TextField
-              ref={ref}
-              label={t('profile.name')}
-              value={value}
-              onChangeText={onChange}
-              error={fieldState.error && t('profile.errors.name', { maxLength: LIMITS.nameLength })}
-              autoCapitalize="words"
-              autoComplete="name"
-              returnKeyType="done"
-            />
-          )}
-        />
+        <NameField control={control} />
         <BirthDateField control={control} />
         <UnitsField control={control} />
         <HeightField control={control} />
@@ -84,6 +62,7 @@ export function ProfileScreen(): ReactElement {
         icon="mail-outline"
         text={t('profile.emailNote', { email: profile.email, clinicName: profile.clinicName })}
       />
+      <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} />
     </DetailScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
-import { usePersistedValue } from '../../store';
+import { usePersistedValue, useSessionActions } from '../../store';
 import { APP_LOCK_SETTING } from '../app-lock/app-lock-setting';
 import { SettingSwitchRow } from './setting-switch-row';
 
@@ -11,6 +11,7 @@ export function AppLockRow(): ReactElement {
   const { t } = useTranslation();
   const { biometrics } = useDeviceAdapters();
   const showToast = useToast();
+  const { setUnlocked } = useSessionActions();
   const [isEnabled, setIsEnabled] = usePersistedValue(APP_LOCK_SETTING);
 
   function saveSetting(value: boolean): Promise<void> {
@@ -22,8 +23,12 @@ export function AppLockRow(): ReactElement {
   // Authenticating first proves that she will be able to unlock.
   async function enableLock(): Promise<void> {
     const result = await biometrics.authenticate(t('appLock.enablePrompt'));
-    if (result === 'authenticated') await saveSetting(true);
-    if (result === 'not_enrolled') showToast({ message: t('appLock.notEnrolled'), isError: true });
+    if (result === 'authenticated') {
+      setUnlocked(true);
+      await saveSetting(true);
+    } else if (result === 'not_enrolled') {
+      showToast({ message: t('appLock.notEnrolled'), isError: true });
+    }
   }
 
   return (

@@ -2,10 +2,12 @@ import { notificationTypeSchema, type NotificationType } from '@sorrel/contracts
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
-import { Footnote, ListCard, type IconName } from '../../components';
+import { Callout, Footnote, ListCard, OpenAppButton, type IconName } from '../../components';
 import { usePatientActions, useProfile } from '../../store';
 import type { Tone } from '../../theme';
+import { useIsNotificationPermissionDenied } from '../notifications/use-notification-permission';
 import { SettingSwitchRow } from './setting-switch-row';
 import { SettingsSection } from './settings-section';
 
@@ -18,10 +20,20 @@ const ROW_STYLES: Record<NotificationType, { icon: IconName; tone: Tone }> = {
 export function NotificationsSection(): ReactElement {
   const { t } = useTranslation();
   const { notificationSettings } = useProfile();
+  const isPermissionDenied = useIsNotificationPermissionDenied();
   // A request carries all three settings, so the rows share one mutation and wait for it.
   const update = useMutation({ mutationFn: usePatientActions().updateProfile });
   return (
     <SettingsSection title={t('settings.notifications.title')}>
+      {isPermissionDenied && (
+        <>
+          <Callout tone="warning" message={t('settings.notifications.denied')} />
+          <OpenAppButton
+            label={t('settings.notifications.openSettings')}
+            openApp={() => Linking.openSettings()}
+          />
+        </>
+      )}
       <ListCard>
         {notificationTypeSchema.options.map((type) => (
           <SettingSwitchRow

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar, ListCard, ListRow, SplitView, TabScreen } from '../../components';
 import { useProfile } from '../../store';
@@ -68,5 +69,15 @@ export function SettingsScreen(): ReactElement {
       <SignOutButton />
     </TabScreen>
   );
-  return <SplitView list={list} detail={<Detail />} />;
+  const isProfileOpen = detailRoute === '/settings/profile';
+  const detail = (
+    <>
+      {/* Hidden rather than unmounted, so that opening another detail keeps unsaved edits. */}
+      <View style={{ flex: 1, display: isProfileOpen ? 'flex' : 'none' }}>
+        <ProfileScreen />
+      </View>
+      {!isProfileOpen && <Detail />}
+    </>
+  );
+  return <SplitView list={list} detail={detail} />;
 }

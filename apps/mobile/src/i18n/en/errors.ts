@@ -10,6 +10,7 @@ export const errors = {
   textTooLong: 'Use {{max}} characters or fewer.',
   tooLarge: 'This is too large to send.',
   notFound: 'This is no longer available.',
+  openApp: 'That app couldn’t be opened on this device.',
   storage: 'This wasn’t saved. Free up some space on your device and try again.',
   link: 'This link couldn’t be opened.',
   unknown: 'Something went wrong. Try again.',

@@ -29,7 +29,6 @@ export const health = {
   },
   keptDataNote: 'Turning one off stops new imports. What you already shared is kept.',
   openStore: 'Open {{storeName}}',
-  openFailed: 'That app couldn’t be opened on this device.',
   unavailable: {
     message: '{{storeName}} isn’t available on this device',
     detail: 'You can still log everything by hand.',

@@ -18,7 +18,7 @@ export const profile = {
     inches: { label: 'Height in inches', symbol: 'in' },
   },
   errors: {
-    name: 'Enter your name, in up to {{maxLength}} characters.',
+    nameRequired: 'Enter your name.',
     height: 'Enter a height between {{min}} and {{max}}.',
   },
   emailNote: 'You sign in as {{email}}. To change it, contact {{clinicName}}.',

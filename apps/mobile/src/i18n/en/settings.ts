@@ -7,6 +7,8 @@ export const settings = {
     plan: 'Plan updates',
     message: 'New messages',
     comment: 'Journal comments',
+    denied: 'Notifications are off for Sorrel on this device',
+    openSettings: 'Open device settings',
     note: 'Notifications never include health details.',
   },
   privacy: 'Privacy and safety',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useToast } from '../../components';
+import { Button } from './button';
+import { useToast } from './toast-provider';
 
 interface OpenAppButtonProps {
   label: string;
@@ -14,7 +15,7 @@ export function OpenAppButton({ label, openApp }: OpenAppButtonProps): ReactElem
   const showToast = useToast();
 
   function handlePress(): void {
-    openApp().catch(() => showToast({ message: t('health.openFailed'), isError: true }));
+    openApp().catch(() => showToast({ message: t('errors.openApp'), isError: true }));
   }
 
   return <Button label={label} variant="tinted" icon="open-outline" onPress={handlePress} />;
