@@ -1,10 +1,11 @@
 import { Inject, Injectable } from '@nestjs/common';
-import type { AuditAction, Staff } from '@sorrel/contracts';
-import { eq, sql } from 'drizzle-orm';
+import type { AuditAction } from '@sorrel/contracts';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { DATABASE, type Database, type Transaction } from '../../database/database';
 import { lockPatientRow } from '../patients/patient-rows';
 import { patients, type PatientRow } from '../patients/patients.table';
+import { staffMembers } from '../staff/staff.table';
 import type { Participant } from './participant';
 import {
   createPatientAccessFilter,
@@ -19,10 +20,20 @@ function assertOwnConversation(patient: PatientRow, patientId: string): void {
 /** Admits a patient to her own conversation, and staff by the rule of `PatientAccessService`. */
 @Injectable()
 export class ConversationAccessService {
+  // Prepared, because every instance runs it for every event.
+  private readonly authorizedStaffQuery;
+
   constructor(
     @Inject(DATABASE) private readonly database: Database,
     private readonly patientAccessService: PatientAccessService,
-  ) {}
+  ) {
+    this.authorizedStaffQuery = database
+      .select({ id: staffMembers.id })
+      .from(patients)
+      .innerJoin(staffMembers, createPatientAccessFilter(staffMembers))
+      .where(and(eq(patients.id, sql.placeholder('patientId')), eq(staffMembers.active, true)))
+      .prepare('list_authorized_staff');
+  }
 
   /** Checks access and, for staff, appends the audit event. */
   async authorizeAction(
@@ -40,8 +51,8 @@ export class ConversationAccessService {
       assertOwnConversation(participant.patient, patientId);
       return;
     }
-    const staffIds = await this.listAuthorizedStaffIds([participant.staff], patientId);
-    if (staffIds.length === 0) throw createPatientNotFoundException(patientId);
+    const staffIds = await this.listAuthorizedStaffIds(patientId);
+    if (!staffIds.includes(participant.staff.id)) throw createPatientNotFoundException(patientId);
   }
 
   /** Checks access, then runs `runQueries` under the patient's row lock. */
@@ -61,16 +72,7 @@ export class ConversationAccessService {
     );
   }
 
-  /** Evaluates the access rule for all of `staffMembers` in one query, with a column for each. */
-  async listAuthorizedStaffIds(staffMembers: Staff[], patientId: string): Promise<string[]> {
-    if (staffMembers.length === 0) return [];
-    const columns = Object.fromEntries(
-      staffMembers.map((staff) => [staff.id, createPatientAccessFilter(staff) ?? sql`true`]),
-    );
-    const [hasAccessByStaffId] = await this.database
-      .select(columns)
-      .from(patients)
-      .where(eq(patients.id, patientId));
-    return Object.keys(columns).filter((staffId) => hasAccessByStaffId?.[staffId] === true);
+  async listAuthorizedStaffIds(patientId: string): Promise<string[]> {
+    return (await this.authorizedStaffQuery.execute({ patientId })).map(({ id }) => id);
   }
 }

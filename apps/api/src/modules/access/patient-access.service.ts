@@ -1,15 +1,19 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { AuditAction, Staff } from '@sorrel/contracts';
-import { and, arrayContains, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { ApiException } from '../../common/api-exception';
 import { DATABASE, type Database, type Transaction } from '../../database/database';
 import { auditEvents } from '../audit/audit.table';
 import { patients, type PatientRow } from '../patients/patients.table';
+import type { staffMembers } from '../staff/staff.table';
 
-/** The one rule for which patients a staff member sees, as a condition on `patients`. */
-export function createPatientAccessFilter(staff: Staff): SQL | undefined {
-  return staff.role === 'admin' ? undefined : arrayContains(patients.assignedStaffIds, [staff.id]);
+/**
+ * The one rule for which patients a staff member sees, as a condition on `patients`. `staff` is one
+ * account, or the joined table.
+ */
+export function createPatientAccessFilter(staff: Staff | typeof staffMembers): SQL {
+  return sql`(${staff.role} = 'admin' or ${patients.assignedStaffIds} @> array[${staff.id}::uuid])`;
 }
 
 function createPatientFilter(staff: Staff, patientId: string): SQL | undefined {

@@ -9,7 +9,7 @@ import { getPhotoUrl } from '../photos/photo-url';
 import { staffMembers } from '../staff/staff.table';
 import { messages, type MessageRow } from './messages.table';
 
-export interface StoredMessage {
+interface StoredMessage {
   row: MessageRow;
   sender: Sender;
 }
@@ -21,7 +21,7 @@ const senderColumns = {
   senderRole: sql<SenderRole>`coalesce(${staffMembers.role}, 'patient')`,
 };
 
-export function createMessageFilter(patientId: string, messageId: string): SQL | undefined {
+function createMessageFilter(patientId: string, messageId: string): SQL | undefined {
   return and(eq(messages.patientId, patientId), eq(messages.id, messageId));
 }
 
@@ -45,9 +45,29 @@ export async function loadMessage(
   patientId: string,
   messageId: string,
 ): Promise<StoredMessage> {
-  const [message] = await loadMessages(executor, createMessageFilter(patientId, messageId));
-  if (!message) throw new ApiException('not_found', `No message has id ${messageId}`);
-  return message;
+  return getFirstRow(await loadMessages(executor, createMessageFilter(patientId, messageId)));
+}
+
+export async function findMessageSequence(
+  executor: QueryExecutor,
+  patientId: string,
+  messageId: string,
+): Promise<number | undefined> {
+  const [message] = await executor
+    .select({ sequence: messages.sequence })
+    .from(messages)
+    .where(createMessageFilter(patientId, messageId));
+  return message?.sequence;
+}
+
+export async function getMessageSequence(
+  executor: QueryExecutor,
+  patientId: string,
+  messageId: string,
+): Promise<number> {
+  const sequence = await findMessageSequence(executor, patientId, messageId);
+  if (sequence === undefined) throw new ApiException('not_found', `No message has id ${messageId}`);
+  return sequence;
 }
 
 export async function loadSender(

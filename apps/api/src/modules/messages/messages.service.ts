@@ -10,7 +10,13 @@ import { ConversationAccessService } from '../access/conversation-access.service
 import { getAccountId, getSide, type Participant } from '../access/participant';
 import { NotificationsService } from '../notifications/notifications.service';
 import { publishEvent } from '../realtime/server-events';
-import { createMessageFilter, loadMessage, loadMessages, toMessage } from './message-queries';
+import {
+  findMessageSequence,
+  getMessageSequence,
+  loadMessage,
+  loadMessages,
+  toMessage,
+} from './message-queries';
 import { insertMessage, storeReadReceipt } from './message-writes';
 import { messages } from './messages.table';
 
@@ -31,8 +37,8 @@ export class MessagesService {
     { afterId, beforeId }: MessageQuery,
   ): Promise<Page<Message>> {
     await this.accessService.authorizeAction(participant, patientId, 'messages.read');
-    const getSequence = async (messageId: string): Promise<number> =>
-      (await loadMessage(this.database, patientId, messageId)).row.sequence;
+    const getSequence = (messageId: string): Promise<number> =>
+      getMessageSequence(this.database, patientId, messageId);
     const filter = and(
       eq(messages.patientId, patientId),
       afterId ? gt(messages.sequence, await getSequence(afterId)) : undefined,
@@ -54,23 +60,24 @@ export class MessagesService {
     { id, text, photoId = null }: MessageInput,
   ): Promise<{ earlierCopy?: Message }> {
     const staffId = 'staff' in participant ? participant.staff.id : null;
-    const { patient, earlierCopy } = await this.accessService.runTransaction(
+    const { patient, isNew } = await this.accessService.runTransaction(
       participant,
       patientId,
       'messages.send',
       async (transaction, lockedPatient) => {
-        const [storedMessage] = await loadMessages(transaction, createMessageFilter(patientId, id));
-        if (!storedMessage) {
+        const isNew = (await findMessageSequence(transaction, patientId, id)) === undefined;
+        if (isNew) {
           const sentAt = getTimestamp(this.clock);
           await insertMessage(transaction, lockedPatient, { id, staffId, text, photoId, sentAt });
         }
-        return { patient: lockedPatient, earlierCopy: storedMessage };
+        return { patient: lockedPatient, isNew };
       },
     );
-    if (!earlierCopy) {
+    if (isNew) {
       if (staffId) this.notificationsService.notifyPatient(patient, 'message');
       return {};
     }
+    const earlierCopy = await loadMessage(this.database, patientId, id);
     if (earlierCopy.row.staffId !== staffId) {
       throw createFieldException('id', 'id_in_use', "belongs to another sender's message");
     }
@@ -88,11 +95,10 @@ export class MessagesService {
       patientId,
       'messages.read',
       async (transaction, lockedPatient) => {
-        const { row } = await loadMessage(transaction, patientId, messageId);
         await storeReadReceipt(transaction, lockedPatient, {
           patientId,
           messageId,
-          sequence: row.sequence,
+          sequence: await getMessageSequence(transaction, patientId, messageId),
           readerSide: getSide(participant),
           readAt: getTimestamp(this.clock),
         });

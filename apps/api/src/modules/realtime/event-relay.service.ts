@@ -53,7 +53,7 @@ export class EventRelayService implements OnModuleInit {
   }
 
   private async relayEvent(event: PatientEvent): Promise<void> {
-    // A sign-out or demotion that committed before this event must take effect first.
+    // A sign-out that committed before this event must take effect first.
     await this.queues.waitForTasks(ACCOUNT_QUEUE_KEY);
     const candidates = this.socketSessions
       .listSessions()
@@ -76,10 +76,8 @@ export class EventRelayService implements OnModuleInit {
     sessions: SocketSession[],
     patientId: string,
   ): Promise<SocketSession[]> {
-    const staffIds = await this.accessService.listAuthorizedStaffIds(
-      sessions.flatMap(({ participant }) => ('staff' in participant ? [participant.staff] : [])),
-      patientId,
-    );
+    if (sessions.length === 0) return [];
+    const staffIds = await this.accessService.listAuthorizedStaffIds(patientId);
     return sessions.filter(
       ({ accountId }) => accountId === patientId || staffIds.includes(accountId),
     );

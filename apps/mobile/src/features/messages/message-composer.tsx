@@ -59,12 +59,11 @@ export function MessageComposer(): ReactElement {
         <IconButton
           icon={isSendRequested ? 'time-outline' : 'arrow-up'}
           label={t('messages.send')}
-          variant="primary"
-          color={isSendEnabled ? 'onAccent' : 'textSecondary'}
+          variant={isSendEnabled ? 'primary' : 'muted'}
           size={SIZE.control}
           isDisabled={!isSendEnabled}
           onPress={() => composer.sendDraft()}
-          style={!isSendEnabled && { backgroundColor: colors.divider, opacity: 1 }}
+          style={!isSendEnabled && { backgroundColor: colors.divider }}
         />
       </View>
     </View>
