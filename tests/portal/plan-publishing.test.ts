@@ -1,4 +1,10 @@
-import { addDays, createTemplateItems, listDates } from '@sorrel/domain';
+import {
+  addDays,
+  createMealEntry,
+  createTemplateItems,
+  getDateInTimeZone,
+  listDates,
+} from '@sorrel/domain';
 
 import { buildEatenEntry, getClinicDate, publishPlan, saveDraft } from '../support/builders';
 import { expect, expectNoAxeViolations, openMenuDialog, test } from './support';
@@ -180,6 +186,34 @@ test.describe('the review', () => {
 
     await openReview(page);
     await confirmPublish(page, 1);
+  });
+});
+
+test.describe('removing a meal that she ate today', () => {
+  test.beforeEach(async ({ page, staff, patient }) => {
+    // It is daytime in this zone, so her date cannot change during the test.
+    const timeZone = new Date().getUTCHours() < 12 ? 'Asia/Dhaka' : 'America/Regina';
+    await patient.api.updateProfile({ timeZone });
+    const now = new Date();
+    const lunch = buildLunch({ date: getDateInTimeZone(now, timeZone) });
+    await publishPlan(staff, patient.id, { items: [lunch] });
+    const entry = createMealEntry(lunch, { now, timeZone });
+    await patient.api.putLogEntry(entry.id, { ...entry, updatedAt: now.toISOString() });
+    await saveDraft(staff, patient.id, { items: [] });
+    await openPlan(page, patient, lunch.date);
+  });
+
+  test('is a warning in the review', async ({ page }) => {
+    const review = await openReview(page);
+
+    await expect(review).toContainText('already logged “Lentil soup”');
+  });
+
+  test('leaves what she ate in the grid', async ({ page }) => {
+    await openReview(page);
+    await confirmPublish(page, 2);
+
+    await expect(page.getByRole('grid')).toContainText(/Lentil soup.*No longer planned.*Eaten/);
   });
 });
 

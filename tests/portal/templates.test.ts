@@ -54,6 +54,7 @@ test.describe('a provider', () => {
 
   test('drags a template onto a cell', async ({ page, staff, patient, template }) => {
     await openPlan(page, patient);
+    await page.getByLabel('Search templates').fill(template.name);
 
     await dragWithMouse(page.getByText(template.name), getCell(page, 'Breakfast', TUESDAY));
 

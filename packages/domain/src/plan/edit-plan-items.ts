@@ -23,10 +23,6 @@ export function appendPlanItems(
   return result;
 }
 
-export function removePlanItem(items: readonly PlanItem[], itemId: string): PlanItem[] {
-  return items.filter((item) => item.id !== itemId);
-}
-
 export interface MoveOptions {
   item: PlanItem;
   date: CalendarDate;
@@ -43,7 +39,7 @@ export function movePlanItem(
 ): PlanItem[] {
   const movedItem = { ...item, id: date === item.date ? item.id : createId(), date, slot };
   const cellKey = getItemCellKey(movedItem);
-  const otherItems = removePlanItem(items, item.id);
+  const otherItems = items.filter((other) => other.id !== item.id);
   const cellItems = sortPlanItems(otherItems.filter((other) => getItemCellKey(other) === cellKey));
   cellItems.splice(index ?? cellItems.length, 0, movedItem);
   return [

@@ -5,12 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { addDays } from '../dates';
 import { clearPlanDays, copyPlanDay, copyPlanItem, copyPlanWeek } from './copy-plan-items';
 import { diffPlanItems } from './diff-plan-items';
-import {
-  movePlanItem,
-  removePlanItem,
-  replacePlanItemsFrom,
-  updatePlanItem,
-} from './edit-plan-items';
+import { movePlanItem, replacePlanItemsFrom, updatePlanItem } from './edit-plan-items';
 import { createId, createItem } from './plan-fixtures';
 import { sortPlanItems } from './sort-plan-items';
 import { applyTemplate, createTemplateItems } from './templates';
@@ -30,7 +25,7 @@ const EDITS = {
   move: (items, { item, date, slot }) => movePlanItem(items, { item, date, slot, createId }),
   update: (items, { item, title }) =>
     updatePlanItem(items, { item, content: { ...item, title }, scope: 'future' }),
-  remove: (items, { item }) => removePlanItem(items, item.id),
+  remove: (items, { item }) => items.filter((other) => other !== item),
   clearDay: (items, { date }) => clearPlanDays(items, [date]),
   copyItem: (items, { item, date }) => copyPlanItem(items, { item, targetDates: [date], createId }),
   copyDay: (items, { item, date, mode }) =>

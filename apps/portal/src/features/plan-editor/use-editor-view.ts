@@ -2,7 +2,7 @@ import type { CalendarDate, PlanItem, Template } from '@sorrel/contracts';
 import type { PlanCell } from '@sorrel/domain';
 import { useState } from 'react';
 
-export type EditorDialog =
+type EditorDialog =
   | { type: 'itemForm'; cell: PlanCell; item?: PlanItem }
   | { type: 'viewItem' | 'moveItem' | 'copyItem'; item: PlanItem }
   | { type: 'copyDay'; date: CalendarDate }
@@ -10,7 +10,7 @@ export type EditorDialog =
   | { type: 'applyTemplate'; template: Template; date: CalendarDate }
   | { type: 'saveTemplate'; items: PlanItem[]; startDate: CalendarDate };
 
-export interface GridSelection extends PlanCell {
+interface GridSelection extends PlanCell {
   /** Set when the grid must move the keyboard focus to the cell. */
   shouldFocus?: boolean;
   /** The item to focus. The default is the cell's first control. */

@@ -1,4 +1,4 @@
-import { ActionIcon, Anchor, Group, Text, VisuallyHidden } from '@mantine/core';
+import { ActionIcon, Anchor, Group, Text } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
 import type { TemplateCategory, TemplateSummary } from '@sorrel/contracts';
 import { formatDate, getDateInTimeZone } from '@sorrel/domain';
@@ -9,13 +9,20 @@ import { Link } from 'react-router';
 
 import { deleteTemplate } from '../../api/templates';
 import { ConfirmDialog } from '../../components/confirm-dialog';
-import { DataTable } from '../../components/data-table';
+import { DataTable, DataTableHead } from '../../components/data-table';
 import { IconTile } from '../../components/icon-tile';
 import type { Tone } from '../../theme/tones';
 import { joinDetails } from '../plan-editor/item-text';
 import { ROW_STYLES } from '../plan-editor/row-styles';
 import { describeTemplate } from '../plan-editor/template-panel/template-categories';
 import { useIsAdmin, useSession } from '../session/use-session';
+
+const COLUMNS = [
+  { label: 'Name' },
+  { label: 'Allergens', width: '32%' },
+  { label: 'Updated', width: '14%' },
+  { label: 'Actions', width: 'var(--control-height)', isLabelHidden: true },
+];
 
 const CATEGORY_STYLES: Record<TemplateCategory, { label: string; icon: IconType; tone: Tone }> = {
   meal: { label: 'Meal', icon: IoRestaurant, tone: 'food' },
@@ -32,20 +39,7 @@ export function TemplateTable({ templates }: { templates: readonly TemplateSumma
   return (
     <>
       <DataTable aria-label="Templates">
-        <thead>
-          <tr>
-            <th scope="col">Name</th>
-            <th scope="col" style={{ width: '32%' }}>
-              Allergens
-            </th>
-            <th scope="col" style={{ width: '14%' }}>
-              Updated
-            </th>
-            <th scope="col" style={{ width: 'var(--control-height)' }}>
-              <VisuallyHidden>Actions</VisuallyHidden>
-            </th>
-          </tr>
-        </thead>
+        <DataTableHead columns={COLUMNS} />
         <tbody>
           {templates.map((template) => {
             const { label, icon, tone } = CATEGORY_STYLES[template.category];
