@@ -46,10 +46,7 @@ export function MoodField({ value, error, onChange }: MoodFieldProps): ReactElem
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: 6 },
   option: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '16%',
-    paddingHorizontal: 2,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,

@@ -66,12 +66,8 @@ export function LogTypeTabs({ type, onChange }: LogTypeTabsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  // Equal widths where they fit; on a narrow screen the longest label takes more.
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '16%',
-    paddingHorizontal: 2,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 64,

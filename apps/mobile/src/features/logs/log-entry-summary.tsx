@@ -66,6 +66,12 @@ export function LogEntrySummary({ entry, listDate }: LogEntrySummaryProps): Reac
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: SPACING.md },
   text: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
   title: { flexShrink: 1 },
 });

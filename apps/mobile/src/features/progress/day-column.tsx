@@ -12,6 +12,8 @@ interface DayColumnProps {
   tone: Tone;
   isSelected: boolean;
   isLabeled: boolean;
+  /** Whether a day without a value says so. */
+  isGapLabeled: boolean;
   onPress: () => void;
 }
 
@@ -21,6 +23,7 @@ export function DayColumn({
   tone,
   isSelected,
   isLabeled,
+  isGapLabeled,
   onPress,
 }: DayColumnProps): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export function DayColumn({
       {isLabeled && (
         <>
           <View style={styles.plotArea}>
-            {point.value === null && (
+            {isGapLabeled && point.value === null && (
               <CompactText
                 variant="caption"
                 weight="regular"

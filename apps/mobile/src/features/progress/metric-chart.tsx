@@ -36,8 +36,9 @@ export function MetricChart({
 }: MetricChartProps): ReactElement {
   const { t } = useTranslation();
   const [plotWidth, setPlotWidth] = useState(0);
-  const { points } = series;
+  const { points, chartType, recordedDayCount, unitSymbol } = series;
   const scale = createChartScale(series, plotWidth);
+  const hasValueAxis = points.some(({ value, target }) => value !== null || target !== null);
   const hasDayLabels = points.length <= DAYS_PER_WEEK;
   return (
     <View
@@ -51,7 +52,9 @@ export function MetricChart({
       }
     >
       <View aria-hidden>
-        <ValueAxis scale={scale} suffix={metric === 'sleepMin' ? ` ${series.unitSymbol}` : ''} />
+        {hasValueAxis && (
+          <ValueAxis scale={scale} suffix={metric === 'sleepMin' ? ` ${unitSymbol}` : ''} />
+        )}
         <View
           onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
           style={styles.plot}
@@ -73,6 +76,7 @@ export function MetricChart({
                 tone={tone}
                 isSelected={point === selectedPoint}
                 isLabeled={hasDayLabels}
+                isGapLabeled={chartType === 'bar' && recordedDayCount > 0}
                 onPress={() => onSelectDate(point.date)}
               />
             ))}
