@@ -22,7 +22,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not translate aria-label for the native view.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}
