@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHomeRoute } from '../navigation/use-home-route';
 import { SIZE, SPACING } from '../theme';
 import { CompactText } from './compact-text';
 import { useColumnStyle } from './content-styles';
@@ -14,10 +15,10 @@ interface NavigationBarProps {
   hasBackButton: boolean;
 }
 
-export function navigateBack(): void {
+export function navigateBack(homeRoute = '/'): void {
   // A screen that a link or a notification opened has no history.
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(homeRoute);
 }
 
 export function NavigationBar({
@@ -27,12 +28,17 @@ export function NavigationBar({
 }: NavigationBarProps): ReactElement | null {
   const { t } = useTranslation();
   const columnStyle = useColumnStyle();
+  const homeRoute = useHomeRoute();
   if (!hasBackButton && !title && !action) return null;
   return (
     <View style={[columnStyle, styles.bar]}>
       <View style={styles.side}>
         {hasBackButton && (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => navigateBack(homeRoute)}
+          />
         )}
       </View>
       <View style={styles.title}>

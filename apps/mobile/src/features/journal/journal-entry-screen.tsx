@@ -17,5 +17,7 @@ export function JournalEntryScreen(): ReactElement {
       </DetailScreen>
     );
   }
-  return <JournalEntryDetail entry={entry} title={t('journal.title')} onDeleted={navigateBack} />;
+  return (
+    <JournalEntryDetail entry={entry} title={t('journal.title')} onDeleted={() => navigateBack()} />
+  );
 }
