@@ -6,7 +6,10 @@ import { createFakeAdapters } from '../fakes/mobile/create-fake-adapters';
 import { DevPanel } from './dev-panel';
 import { unencryptedStorage } from './unencrypted-storage';
 
-const adapters = createFakeAdapters({ apiUrl: getApiUrl() });
+const adapters = createFakeAdapters({
+  apiUrl: getApiUrl(),
+  publicUrl: String(process.env.EXPO_PUBLIC_PORTAL_URL),
+});
 const App = createApp({
   ...adapters,
   cacheStorage: unencryptedStorage,

@@ -23,6 +23,7 @@ function createMobileService({ publicHost, bindAddress, ports, urls }: DevSettin
     cwd: 'dev/mobile',
     env: {
       EXPO_PUBLIC_API_URL: urls.api,
+      EXPO_PUBLIC_PORTAL_URL: urls.portal,
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

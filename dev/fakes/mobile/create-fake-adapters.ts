@@ -5,6 +5,7 @@ import { createFakeClock, type FakeClock } from './fake-clock';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeHealthStore, type FakeHealthStore } from './fake-health-store';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
+import { createFakePasskeys, type FakePasskeys } from './fake-passkeys';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fake-photo-picker';
 import { createFakePushNotifications, type FakePushNotifications } from './fake-push-notifications';
 import { createFakeSecureStorage, type FakeSecureStorage } from './fake-secure-storage';
@@ -15,12 +16,22 @@ export interface FakeAdapters extends DeviceAdapters {
   clock: FakeClock;
   healthStore: FakeHealthStore;
   network: FakeNetwork;
+  passkeys: FakePasskeys;
   photoPicker: FakePhotoPicker;
   pushNotifications: FakePushNotifications;
   secureStorage: FakeSecureStorage;
 }
 
-export function createFakeAdapters({ apiUrl }: { apiUrl: string }): FakeAdapters {
+interface FakeAdapterOptions {
+  apiUrl: string;
+  /** The server's PUBLIC_URL, which is the portal's address in development. */
+  publicUrl?: string;
+}
+
+export function createFakeAdapters({
+  apiUrl,
+  publicUrl = apiUrl,
+}: FakeAdapterOptions): FakeAdapters {
   const clock = createFakeClock();
   return {
     apiUrl,
@@ -30,6 +41,7 @@ export function createFakeAdapters({ apiUrl }: { apiUrl: string }): FakeAdapters
     DateTimePicker: FakeDateTimePicker,
     healthStore: createFakeHealthStore(clock),
     network: createFakeNetwork(),
+    passkeys: createFakePasskeys(publicUrl),
     photoPicker: createFakePhotoPicker(),
     pushNotifications: createFakePushNotifications(),
     secureStorage: createFakeSecureStorage(),

@@ -9,6 +9,7 @@ import type { DeviceAdapters } from './device-adapters';
 import { healthConnectStore } from './health-store/health-connect-store';
 import { healthKitStore } from './health-store/healthkit-store';
 import { createNativeNetwork } from './network/native-network';
+import { nativePasskeys } from './passkeys/native-passkeys';
 import { nativePhotoPicker } from './photo-picker/native-photo-picker';
 import { nativePushNotifications } from './push-notifications/native-push-notifications';
 import { createNativeSecureStorage } from './secure-storage/native-secure-storage';
@@ -24,6 +25,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     DateTimePicker: NativeDateTimePicker,
     healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     network: createNativeNetwork(apiUrl),
+    passkeys: nativePasskeys,
     photoPicker: nativePhotoPicker,
     pushNotifications: nativePushNotifications,
     secureStorage,

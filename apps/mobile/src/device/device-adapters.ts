@@ -4,6 +4,7 @@ import type { Clock } from './clock/clock';
 import type { DateTimePicker } from './date-time-picker/date-time-picker';
 import type { HealthStore } from './health-store/health-store';
 import type { Network } from './network/network';
+import type { Passkeys } from './passkeys/passkeys';
 import type { PhotoPicker } from './photo-picker/photo-picker';
 import type { PushNotifications } from './push-notifications/push-notifications';
 import type { SecureStorage } from './secure-storage/secure-storage';
@@ -18,6 +19,7 @@ export interface DeviceAdapters {
   DateTimePicker: DateTimePicker;
   healthStore: HealthStore;
   network: Network;
+  passkeys: Passkeys;
   photoPicker: PhotoPicker;
   pushNotifications: PushNotifications;
   secureStorage: SecureStorage;

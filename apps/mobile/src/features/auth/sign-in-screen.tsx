@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BrandLogo, DetailScreen, ScreenTitle, Text } from '../../components';
 import { SPACING } from '../../theme';
+import { PasskeySignIn } from '../passkeys/passkey-sign-in';
 import { CodeSignInForm } from './code-sign-in-form';
 
 export function SignInScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function SignInScreen(): ReactElement {
         <ScreenTitle title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')} />
       </View>
       <CodeSignInForm />
+      <PasskeySignIn />
       <Text variant="label" color="textSecondary" align="center" style={styles.footnote}>
         {t('errors.notPatient')}
       </Text>

@@ -9,6 +9,7 @@ import { SIZE, useLayout } from '../../theme';
 import { DisclaimerScreen } from '../disclaimer/disclaimer-screen';
 import { HealthAccessScreen } from '../health/health-access-screen';
 import { HealthPrivacyScreen } from '../health/health-privacy-screen';
+import { PasskeysScreen } from '../passkeys/passkeys-screen';
 import { ProfileScreen } from '../profile/profile-screen';
 import { AppLockRow } from './app-lock-row';
 import { HealthSection } from './health-section';
@@ -20,6 +21,7 @@ import { SignOutButton } from './sign-out-button';
 const DETAIL_SCREENS = {
   '/settings/profile': ProfileScreen,
   '/settings/health-access': HealthAccessScreen,
+  '/settings/passkeys': PasskeysScreen,
   '/settings/disclaimer': DisclaimerScreen,
   '/health-privacy': HealthPrivacyScreen,
 };
@@ -52,6 +54,13 @@ export function SettingsScreen(): ReactElement {
       <SettingsSection title={t('settings.privacy')}>
         <ListCard>
           <AppLockRow />
+          <ListRow
+            icon="key"
+            tone="sleep"
+            title={t('passkeys.title')}
+            subtitle={t('passkeys.summary')}
+            onPress={() => openDetail('/settings/passkeys')}
+          />
           <ListRow
             icon="shield-checkmark"
             tone="water"

@@ -10,6 +10,7 @@ export { logs } from './logs';
 export { messages } from './messages';
 export { navigation } from './navigation';
 export { notifications } from './notifications';
+export { passkeys } from './passkeys';
 export { plan } from './plan';
 export { planChanges } from './plan-changes';
 export { profile } from './profile';
