@@ -1,10 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
-if (!process.env.EXPO_PUBLIC_API_URL) {
+// docs/phone-build.md describes these variables.
+const {
+  EXPO_PUBLIC_API_URL = '',
+  IOS_BUNDLE_ID,
+  IOS_TEAM_ID,
+  ANDROID_PACKAGE_NAME,
+  GOOGLE_SERVICES_FILE,
+  BUILD_NUMBER = '1',
+}: Record<string, string | undefined> = process.env;
+
+if (!/^https?:\/\/[^/\s]+\/?$/.test(EXPO_PUBLIC_API_URL)) {
   throw new Error(
-    'EXPO_PUBLIC_API_URL is required: the server origin, such as https://clinic.example',
+    `EXPO_PUBLIC_API_URL must be the server origin, such as https://clinic.example, not "${EXPO_PUBLIC_API_URL}"`,
   );
 }
+
+const BRAND_COLOR = '#8E1F52';
 
 const HEALTH_CONNECT_PERMISSIONS = [
   'android.permission.health.READ_STEPS',
@@ -23,13 +35,26 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { supportsTablet: true },
+  ios: {
+    bundleIdentifier: IOS_BUNDLE_ID,
+    appleTeamId: IOS_TEAM_ID,
+    buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
+    // The server's host name is the relying party id of passkeys.
+    associatedDomains: [`webcredentials:${new URL(EXPO_PUBLIC_API_URL).hostname}`],
+    // HTTPS and the cache use only the operating system's cryptography.
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
+    package: ANDROID_PACKAGE_NAME,
+    versionCode: Number(BUILD_NUMBER),
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    allowBackup: false,
     permissions: HEALTH_CONNECT_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: '#8E1F52',
+      backgroundColor: BRAND_COLOR,
     },
   },
   plugins: [
@@ -68,7 +93,11 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#8E1F52' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    // Its backup rules also cover device-to-device transfer, which allowBackup does not.
+    'expo-secure-store',
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    './plugins/with-unused-permissions-blocked',
     './plugins/with-recents-screenshot-disabled',
     ['./plugins/with-async-storage-size', { sizeMb: 200 }],
   ],
