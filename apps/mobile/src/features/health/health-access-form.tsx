@@ -46,23 +46,25 @@ export function HealthAccessForm({
     <>
       <ScreenTitle title={t('health.access.title')} subtitle={t('health.access.subtitle')} />
       <HealthStoreNotice />
-      <ListCard>
-        {healthTypeSchema.options.map((type) => (
-          <SwitchRow
-            key={type}
-            {...HEALTH_TYPE_STYLES[type]}
-            title={t(`health.types.${type}.title`)}
-            subtitle={
-              isSharedFromOtherDevice(findHealthConsent(profile, type))
-                ? t('health.hints.other_device')
-                : t(`health.types.${type}.description`)
-            }
-            value={isSelected(type)}
-            onValueChange={(value) => setSelected(type, value)}
-            isDisabled={submission.isPending || (availability !== 'available' && !isSelected(type))}
-          />
-        ))}
-      </ListCard>
+      {availability === 'available' && (
+        <ListCard>
+          {healthTypeSchema.options.map((type) => (
+            <SwitchRow
+              key={type}
+              {...HEALTH_TYPE_STYLES[type]}
+              title={t(`health.types.${type}.title`)}
+              subtitle={
+                isSharedFromOtherDevice(findHealthConsent(profile, type))
+                  ? t('health.hints.other_device')
+                  : t(`health.types.${type}.description`)
+              }
+              value={isSelected(type)}
+              onValueChange={(value) => setSelected(type, value)}
+              isDisabled={submission.isPending}
+            />
+          ))}
+        </ListCard>
+      )}
       <Footnote icon="lock-closed-outline" text={note} />
       <View style={styles.actions}>
         {submission.error && <Callout tone="danger" message={describeError(submission.error)} />}

@@ -29,9 +29,11 @@ export function HeightField({ control }: { control: ProfileFormControl }): React
       error={fieldState.error && t('profile.errors.height', limits)}
     >
       <View style={styles.row}>
-        {HEIGHT_PARTS[unitSystem].map((part) => (
+        {HEIGHT_PARTS[unitSystem].map((part, index) => (
           <TextField
             key={part}
+            // A failed submit focuses this input, which scrolls the error into view.
+            ref={index === 0 ? field.ref : undefined}
             label={t(`profile.heightFields.${part}.label`)}
             isLabelHidden
             suffix={t(`profile.heightFields.${part}.symbol`)}
