@@ -9,6 +9,7 @@ import { rejectNewMessages } from '../support/message-faults';
 import { connectSocket } from '../support/test-socket';
 import {
   createDevice,
+  expectSwitchValue,
   foregroundApp,
   launchSignedIn,
   openRoute,
@@ -17,6 +18,7 @@ import {
   server,
   setAppState,
   setOnline,
+  setSwitch,
   setUpServer,
 } from './support';
 
@@ -128,6 +130,21 @@ describe('the thread', () => {
     expect(await screen.findByText('Good morning')).toBeVisible();
   });
 
+  test('a message stays unread while the app lock covers the thread', async () => {
+    const device = await launchSignedIn(patient);
+    await openRoute('/settings');
+    await setSwitch('App lock', true);
+    await expectSwitchValue('App lock', true);
+    await openThread();
+    device.biometrics.setResult('failed');
+    await foregroundApp();
+
+    await sendStaffMessage('Good morning');
+
+    await screen.findByLabelText('Messages, 1 unread', { includeHiddenElements: true });
+    expect(await listStoredMessages()).toMatchObject([{ readAt: null }]);
+  });
+
   test('scrolling to the oldest message loads earlier ones', async () => {
     await Promise.all(
       Array.from({ length: 55 }, (_, index) => sendStaffMessage(`Tip ${index + 1}`)),
@@ -156,8 +173,9 @@ describe('the thread', () => {
   test('text over 2,000 characters gets an error and stays in the input', async () => {
     await launchEmptyThread();
 
-    await sendText('a'.repeat(2_003));
+    fireEvent.changeText(getInput(), 'a'.repeat(2_003));
 
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
     expect(screen.getByRole('alert')).toHaveTextContent(/2,000 characters.*by 3\./);
     expect(getInput()).toHaveDisplayValue('a'.repeat(2_003));
   });
@@ -218,6 +236,17 @@ describe('offline', () => {
 
     await staffSocket.waitForData('message.new');
     expect(await listStoredMessages()).toMatchObject([{ text: 'Thank you' }]);
+  });
+
+  test('signing out warns about a waiting message', async () => {
+    const device = await launchEmptyThread();
+    await setOnline(device, false);
+    await sendText('Thank you');
+    await openRoute('/settings');
+
+    await pressControl('button', 'Sign out');
+
+    expect(await screen.findByText(/hasn’t reached your clinic yet/)).toBeOnTheScreen();
   });
 
   test('a waiting message that the device cannot store is reported', async () => {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 import { staffRoleSchema } from './staff';
 
-export const senderRoleSchema = z.enum(['patient', ...staffRoleSchema.options]);
+const senderRoleSchema = z.enum(['patient', ...staffRoleSchema.options]);
 export type SenderRole = z.infer<typeof senderRoleSchema>;
 
 export const messageSchema = z.object({

@@ -19,7 +19,7 @@ import {
   mergeMessages,
 } from './message-list';
 
-export type LoadStatus = 'idle' | 'loading' | 'failed';
+type LoadStatus = 'idle' | 'loading' | 'failed';
 
 export interface ChatHistoryState {
   /** Oldest first. */

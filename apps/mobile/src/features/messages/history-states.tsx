@@ -80,7 +80,7 @@ export function OlderMessagesStatus(): ReactElement | null {
   if (olderStatus === 'loading') {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.accent}
         style={styles.spinner}
       />

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, ScreenTitle, Text, useColumnStyle } from '../../components';
 import { useIsInForeground } from '../../store';
 import { COMPACT_FONT_SCALE, SPACING, useLayout, useTheme } from '../../theme';
+import { useIsAppLocked } from '../app-lock/use-app-lock';
 import { useChat } from './chat-provider';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
@@ -22,8 +23,9 @@ export function MessagesScreen(): ReactElement {
   const { history } = useChat();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
+  const isAppLocked = useIsAppLocked();
 
-  const isVisible = isFocused && isInForeground;
+  const isVisible = isFocused && isInForeground && !isAppLocked;
   useEffect(() => {
     history.setVisible(isVisible);
     return () => history.setVisible(false);

@@ -58,7 +58,6 @@ function StaffMessage({ row }: { row: MessageRow }): ReactElement {
 }
 
 export function StoredMessageItem({ row }: { row: MessageRow }): ReactElement {
-  const { t } = useTranslation();
   const currentDate = useCurrentDate();
   return (
     <View style={[styles.item, row.isFirstOfGroup && styles.firstOfGroup]}>

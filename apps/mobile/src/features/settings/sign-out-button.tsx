@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ConfirmSheet } from '../../components';
 import { useSessionActions, useSyncStatus } from '../../store';
+import { useUnsentMessageCount } from '../messages/use-unsent-message-count';
 import { SPACING } from '../../theme';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useSessionActions();
-  const { unsentCount } = useSyncStatus();
+  const unsentCount = useSyncStatus().unsentCount + useUnsentMessageCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentRecords = unsentCount > 0;
 
