@@ -186,7 +186,7 @@ describe('dates', () => {
   });
 
   test('a past meal is logged on its plan date', async () => {
-    const startDate = addDays(getClinicDate(), -1);
+    const startDate = addDays(getClinicDate(), -8);
     const { patient } = await launchWithPlan([buildPlanItem({ date: startDate })], { startDate });
 
     await selectDate(startDate);
@@ -196,7 +196,7 @@ describe('dates', () => {
   });
 
   test('a future meal cannot be marked', async () => {
-    const date = addDays(getClinicDate(), 1);
+    const date = addDays(getClinicDate(), 8);
     await launchWithPlan([buildPlanItem({ title: 'Frittata', date })]);
 
     await selectDate(date);

@@ -1,4 +1,4 @@
-export { RING_START_COLORS, type ColorName, type Colors, type Tone } from './colors';
+export { RING_START_COLORS, type ColorName, type Tone } from './colors';
 export * from './dimensions';
 export * from './typography';
 export * from './use-layout';

@@ -11,7 +11,6 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  edit: 'Edit',
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',
