@@ -32,10 +32,12 @@ function describeIssue({ path, code }: z.core.$ZodIssue): string {
 }
 
 /** The server's rules for an entry, with messages in her words. */
-export const journalFormSchema = z.custom<JournalFormValues>().transform((form, refinement) => {
-  const result = journalContentSchema.safeParse(form);
-  for (const issue of result.error?.issues ?? []) {
-    refinement.addIssue({ code: 'custom', path: issue.path, message: describeIssue(issue) });
-  }
-  return result.data ?? z.NEVER;
-});
+export const journalFormSchema = z
+  .custom<JournalFormValues>()
+  .superRefine((form, refinement) => {
+    const result = journalContentSchema.safeParse(form);
+    for (const issue of result.error?.issues ?? []) {
+      refinement.addIssue({ code: 'custom', path: issue.path, message: describeIssue(issue) });
+    }
+  })
+  .transform((form) => journalContentSchema.parse(form));

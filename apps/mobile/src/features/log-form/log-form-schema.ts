@@ -65,26 +65,30 @@ function parseValues(form: LogFormValues, { unitSystem, entry }: LogFormContext)
   }
 }
 
-/** Converts the typed text to an entry, then validates it with the schema that the server uses. */
-export function createLogFormSchema(context: LogFormContext): z.ZodType<LogEntry, LogFormValues> {
-  return z.custom<LogFormValues>().transform((form, refinement) => {
-    const now = context.getNow();
-    const result = logEntrySchema.safeParse({
-      id: form.id,
-      type: form.type,
-      ...form.time,
-      source: context.entry?.source ?? 'manual',
-      planItemId: context.entry?.planItemId,
-      values: parseValues(form, context),
-      note: form.note.trim() || null,
-      updatedAt: now.toISOString(),
-    });
-    const fieldErrors = getFieldErrors(result.error?.issues ?? []);
-    if (isFutureTime(form.time.at, now)) fieldErrors.at = 'future_time';
+function buildEntry(form: LogFormValues, context: LogFormContext): object {
+  return {
+    id: form.id,
+    type: form.type,
+    ...form.time,
+    source: context.entry?.source ?? 'manual',
+    planItemId: context.entry?.planItemId,
+    values: parseValues(form, context),
+    note: form.note.trim() || null,
+    updatedAt: context.getNow().toISOString(),
+  };
+}
 
-    for (const { name, message } of describeFieldErrors(fieldErrors, form, context.unitSystem)) {
-      refinement.addIssue({ code: 'custom', path: [name], message });
-    }
-    return result.data ?? z.NEVER;
-  });
+/** Converts the typed text to an entry, and validates it with the schema that the server uses. */
+export function createLogFormSchema(context: LogFormContext): z.ZodType<LogEntry, LogFormValues> {
+  return z
+    .custom<LogFormValues>()
+    .superRefine((form, refinement) => {
+      const { error } = logEntrySchema.safeParse(buildEntry(form, context));
+      const fieldErrors = getFieldErrors(error?.issues ?? []);
+      if (isFutureTime(form.time.at, context.getNow())) fieldErrors.at = 'future_time';
+      for (const { name, message } of describeFieldErrors(fieldErrors, form, context.unitSystem)) {
+        refinement.addIssue({ code: 'custom', path: [name], message });
+      }
+    })
+    .transform((form) => logEntrySchema.parse(buildEntry(form, context)));
 }

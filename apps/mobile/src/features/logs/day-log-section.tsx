@@ -3,7 +3,7 @@ import { formatDate } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, SectionHeader, Text, Touchable } from '../../components';
+import { SectionHeader, Text, Touchable } from '../../components';
 import { useCurrentDate } from '../../store';
 import { SPACING } from '../../theme';
 import { LogEntryList } from './log-entry-list';
@@ -40,14 +40,8 @@ export function DayLogSection({ date }: { date: CalendarDate }): ReactElement | 
       <LogEntryList
         entries={isExpanded ? entries : entries.slice(0, COLLAPSED_ENTRY_COUNT)}
         date={date}
+        emptyMessage={t('logs.empty')}
       />
-      {entries.length === 0 && (
-        <Card>
-          <Text variant="label" color="textSecondary">
-            {t('logs.empty')}
-          </Text>
-        </Card>
-      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmSheet, ListCard, useToast } from '../../components';
+import { Card, ConfirmSheet, ListCard, Text, useToast } from '../../components';
 import { usePatientActions, useProfile } from '../../store';
 import { LogEntrySheet } from '../log-form/log-entry-sheet';
 import { isEditableLogEntry, type EditableLogEntry } from '../log-form/log-form-values';
@@ -16,10 +16,12 @@ import { LogEntrySummary } from './log-entry-summary';
 interface LogEntryListProps {
   entries: readonly LogEntry[];
   date: CalendarDate;
+  /** Without it, an empty list renders nothing. */
+  emptyMessage?: string;
 }
 
-/** One day's entries with their edit and delete sheets. Renders no card without entries. */
-export function LogEntryList({ entries, date }: LogEntryListProps): ReactElement {
+/** One day's entries with their edit and delete sheets. */
+export function LogEntryList({ entries, date, emptyMessage }: LogEntryListProps): ReactElement {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
   const { deleteLogEntry } = usePatientActions();
@@ -56,6 +58,13 @@ export function LogEntryList({ entries, date }: LogEntryListProps): ReactElement
   return (
     <>
       {entries.length > 0 && <ListCard>{entries.map(renderRow)}</ListCard>}
+      {entries.length === 0 && emptyMessage && (
+        <Card>
+          <Text variant="label" color="textSecondary">
+            {emptyMessage}
+          </Text>
+        </Card>
+      )}
       {entryToEdit && (
         <LogEntrySheet
           target={{ entry: entryToEdit }}

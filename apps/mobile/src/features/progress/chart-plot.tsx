@@ -30,8 +30,7 @@ function BarMarks({ values, scale, tone, selectedIndex }: MarksProps): (ReactEle
     return (
       <Rect
         key={index}
-        x={scale.getX(index) - width / 2}
-        y={scale.getY(0) - height}
+        transform={`translate(${scale.getX(index) - width / 2} ${scale.getY(0) - height})`}
         width={width}
         height={height}
         rx={width / 3}

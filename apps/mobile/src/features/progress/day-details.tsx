@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconButton, SectionHeader, Text, useIsInDetailPane } from '../../components';
+import { Button, IconButton, SectionHeader, Text, useIsInDetailPane } from '../../components';
 import { SPACING } from '../../theme';
 import { LogEntrySheet } from '../log-form/log-entry-sheet';
 import { LogEntryList } from '../logs/log-entry-list';
@@ -61,14 +61,11 @@ export function DayDetails({
           onPress={() => onSelectDate(addDays(date, 1))}
         />
       </View>
-      {entries.length === 0 && (
-        <Card>
-          <Text variant="label" color="textSecondary">
-            {t('progress.emptyDay')}
-          </Text>
-        </Card>
-      )}
-      <LogEntryList entries={metricEntries} date={date} />
+      <LogEntryList
+        entries={metricEntries}
+        date={date}
+        emptyMessage={entries.length === 0 ? t('progress.emptyDay') : undefined}
+      />
       <Button
         label={t('progress.addEntry')}
         icon="add"
