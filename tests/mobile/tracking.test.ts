@@ -14,6 +14,7 @@ import { TEST_CLINIC } from '../support/test-clinic';
 import {
   createDevice,
   enterText,
+  expectServerEntries,
   foregroundApp,
   launchSignedIn,
   pressControl,
@@ -58,15 +59,6 @@ async function saveFields(textsByLabel) {
   await pressControl('button', 'Save entry');
 }
 
-async function listStaffEntries() {
-  const range = { fromDate: PREVIOUS_DATE, toDate: getClinicDate() };
-  return (await server.admin.api.listLogEntries(patient.id, range)).items;
-}
-
-async function expectStaffEntries(expectedEntries) {
-  await waitFor(async () => expect(await listStaffEntries()).toMatchObject(expectedEntries));
-}
-
 async function expectStaffTotals(expectedTotals, date = DATE) {
   await waitFor(async () => {
     const { items } = await server.admin.api.listDayTotals(patient.id, {
@@ -86,7 +78,7 @@ describe('logging', () => {
 
     expect(await screen.findByText('Enter a weight between 30 and 300 kg.')).toBeOnTheScreen();
     expect(device.network.requests).not.toContainEqual(expect.stringContaining('log-entries'));
-    expect(await listStaffEntries()).toHaveLength(0);
+    await expectServerEntries(patient, [], DATE);
   });
 
   test('acceptance check 5: logging 250 ml twice shows 500 ml to the patient and staff', async () => {
@@ -151,7 +143,7 @@ describe('logging', () => {
     await saveFields({ 'Hours asleep': '7', 'Picker date': PREVIOUS_DATE, 'Picker time': '06:30' });
 
     const at = getInstant(PREVIOUS_DATE, '06:30').toISOString();
-    await expectStaffEntries([{ at, localDate: PREVIOUS_DATE, values: { minutes: 420 } }]);
+    await expectServerEntries(patient, [{ at, values: { minutes: 420 } }], PREVIOUS_DATE);
   });
 
   test('saving one tab moves to another tab that has typed text', async () => {
@@ -234,7 +226,8 @@ describe("the day's entries", () => {
     await pressControl('button', /From your plan/);
     await saveFields({ Calories: '300' });
 
-    await expectStaffEntries([{ planItemId: meal.id, values: { kcal: 300, slot: 'breakfast' } }]);
+    const expectedEntry = { planItemId: meal.id, values: { kcal: 300, slot: 'breakfast' } };
+    await expectServerEntries(patient, [expectedEntry], DATE);
   });
 
   test('an entry keeps its date and time after travel to another time zone', async () => {
