@@ -9,12 +9,20 @@ import {
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/card';
-import { DataTable } from '../../components/data-table';
+import { DataTable, DataTableHead } from '../../components/data-table';
 import { Pill } from '../../components/pill';
 import { usePatient } from '../patient-detail/use-patient';
 import { METRIC_STYLES } from '../progress/metric-styles';
 import classes from './log-day.module.css';
 import { LogEntryRow } from './log-entry-row';
+
+const COLUMNS = [
+  { label: 'Her time', width: '6rem' },
+  { label: 'Entry', width: '29%' },
+  { label: 'Amount', width: '23%' },
+  { label: 'Source', width: '9rem' },
+  { label: 'Note' },
+];
 
 function DayTotal({ day, metric }: { day: DaySummary; metric: ProgressMetric }): ReactNode {
   const { label, tone } = METRIC_STYLES[metric];
@@ -60,23 +68,7 @@ export function LogDay({ day, entries }: { day: DaySummary; entries: LogEntry[] 
         ))}
       </ul>
       <DataTable aria-label={`Entries of ${dateText}`}>
-        <thead>
-          <tr>
-            <th scope="col" style={{ width: '6rem' }}>
-              Her time
-            </th>
-            <th scope="col" style={{ width: '29%' }}>
-              Entry
-            </th>
-            <th scope="col" style={{ width: '23%' }}>
-              Amount
-            </th>
-            <th scope="col" style={{ width: '9rem' }}>
-              Source
-            </th>
-            <th scope="col">Note</th>
-          </tr>
-        </thead>
+        <DataTableHead columns={COLUMNS} />
         <tbody>
           {entries.map((entry) => (
             <LogEntryRow key={entry.id} entry={entry} />
