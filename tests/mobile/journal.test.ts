@@ -99,6 +99,18 @@ test('a pending entry is still listed after a restart without a network', async 
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
 
+test('a pending entry that corrupt storage destroyed is reported on Today', async () => {
+  await openJournal();
+  await setOnline(device, false);
+  await writeEntry();
+  await screen.findByText('Pending');
+
+  device.cacheStorage.corruptItems('/queue/');
+  await restartApp(device);
+
+  expect(await screen.findByText('1 change never reached your clinic')).toBeOnTheScreen();
+});
+
 test('editing an entry keeps its other fields and its creation time', async () => {
   const { createdAt, mood, tags } = await createEntry({ title: 'Restless night' });
   await openJournal();

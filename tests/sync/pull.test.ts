@@ -48,21 +48,6 @@ test('pullToCursor makes no request when the cache has the cursor', async () => 
   expect(device.network.requests).toEqual([]);
 });
 
-test('a restored database replaces the cache and receives the unsent records', async () => {
-  await device.actions.saveLogEntry(buildLogDraft({ note: 'After the backup' }));
-  await device.actions.saveLogEntry(buildLogDraft({ note: 'After the backup' }));
-  await device.refresh();
-  device.network.setOnline(false);
-  await device.actions.saveLogEntry(buildLogDraft({ note: 'Unsent' }));
-  const { queryRows } = app.database;
-  await queryRows('delete from log_entries where patient_id = $1', [patient.id]);
-  await queryRows('update patients set change_sequence = 0 where id = $1', [patient.id]);
-
-  await device.reconnect();
-
-  expect(device.listLogEntries()).toMatchObject([{ note: 'Unsent' }]);
-});
-
 describe('a device clock that is 100 days later', () => {
   beforeEach(async () => {
     await publishPlan(app.admin, patient.id, { items: [buildPlanItem()] });

@@ -128,6 +128,23 @@ describe('with full storage', () => {
     expect(listNotes()).toEqual(['Pulled']);
   });
 
+  test('a record that moved to another row is listed once after a partial write', async () => {
+    const entries = Array.from({ length: 8 }, () => buildJournalDraft());
+    for (const entry of entries) await device.actions.saveJournalEntry(entry);
+    await device.refresh();
+    await app.admin.api.createJournalComment(patient.id, entries[0].id, { body: 'Thank you' });
+    const { setItem } = device.cacheStorage;
+    vi.spyOn(device.cacheStorage, 'setItem')
+      .mockImplementationOnce(setItem)
+      .mockRejectedValueOnce(new Error('disk is full'));
+    await device.refresh();
+
+    await device.restart();
+    await device.refresh();
+
+    expect(device.listJournalEntries()).toHaveLength(8);
+  });
+
   test('a persisted value returns to what is stored', async () => {
     await device.values.setValue('checkedKeys', ['oats']);
     await device.restart();
@@ -167,6 +184,15 @@ describe('with unreadable storage', () => {
     expect(listNotes()).toEqual(['Confirmed', 'Unsent']);
   });
 
+  test('a missing cache row is fetched again', async () => {
+    await device.cacheStorage.removeItems(device.listStorageKeys('/cache/logEntries'));
+    await device.restart();
+
+    await device.reconnect();
+
+    expect(listNotes()).toEqual(['Confirmed', 'Unsent']);
+  });
+
   test('a cache of another format version is not used', async () => {
     const [key] = device.listStorageKeys('/cache/metadata');
     const row = JSON.parse(device.cacheStorage.items.get(key));
@@ -177,13 +203,35 @@ describe('with unreadable storage', () => {
     expect(device.getState().cache).toMatchObject({ cursor: null, logEntries: [] });
   });
 
-  test('a corrupt queue row does not affect the other unsent records', async () => {
+  describe('a corrupt queue row', () => {
     const entry = buildLogDraft({ note: 'Corrupt' });
-    await device.actions.saveLogEntry(entry);
-    device.cacheStorage.corruptItems(entry.id);
 
-    await device.restart();
+    beforeEach(async () => {
+      await device.actions.saveLogEntry(entry);
+      device.cacheStorage.corruptItems(entry.id);
+      await device.restart();
+    });
 
-    expect(listNotes()).toEqual(['Confirmed', 'Unsent']);
+    test('does not affect the other unsent records', () => {
+      expect(listNotes()).toEqual(['Confirmed', 'Unsent']);
+    });
+
+    test('is reported until she discards it', async () => {
+      expect(device.getState().unreadableRecordIds).toEqual([entry.id]);
+
+      await device.actions.discardUnreadableWrites();
+      await device.restart();
+
+      expect(device.getState().unreadableRecordIds).toEqual([]);
+    });
+
+    test('that she has saved again is not discarded', async () => {
+      await device.actions.saveLogEntry({ ...entry, note: 'Saved again' });
+
+      await device.actions.discardUnreadableWrites();
+      await device.restart();
+
+      expect(listNotes()).toContain('Saved again');
+    });
   });
 });

@@ -69,3 +69,8 @@ export function useRejectedWrites<Kind extends RecordWrite['kind']>(
     [writes, kind],
   );
 }
+
+/** The number of unsent records that corrupt storage has destroyed. */
+export function useUnreadableWriteCount(): number {
+  return usePatientState((state) => state.unreadableRecordIds.length);
+}

@@ -21,6 +21,8 @@ const planItemChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('changed'), item: planItemSchema, previousItem: planItemSchema }),
 ]);
 
+const metadataRowSchema = cacheMetadataSchema.extend({ rowNames: z.array(z.string()) });
+
 /** Maps a row name, such as `logEntries/2027-01-04/000`, to its records. */
 export type RecordRows = Map<string, readonly object[]>;
 
@@ -49,12 +51,21 @@ export function splitCache(cache: Cache): { recordRows: RecordRows; metadata: ob
     ...splitByWeek('logEntries', logEntries, (entry) => entry.localDate),
     ...splitByWeek('journalEntries', journalEntries, (entry) => entry.createdAt.slice(0, 10)),
   ]);
-  return { recordRows, metadata };
+  return { recordRows, metadata: { ...metadata, rowNames: [...recordRows.keys()].sort() } };
 }
 
-/** Rejects when no cache is stored or any row is unreadable. */
+/** After a partial write, a record that was moving to another row is stored in both. */
+function removeDuplicates<Item extends { id: string }>(records: readonly Item[]): Item[] {
+  return [...new Map(records.map((record) => [record.id, record])).values()];
+}
+
+/** Rejects when no cache is stored, or any row is missing or unreadable. */
 export async function readCache(storage: PatientStorage): Promise<Cache> {
-  const rowNames = (await storage.listNames('cache')).sort();
+  const { rowNames, ...metadata } = await storage.readRow(
+    'cache',
+    METADATA_ROW_NAME,
+    metadataRowSchema,
+  );
 
   async function readRecords<Item>(name: CollectionName, schema: z.ZodType<Item>): Promise<Item[]> {
     const rowSchema = z.array(schema);
@@ -65,10 +76,10 @@ export async function readCache(storage: PatientStorage): Promise<Cache> {
   }
 
   return {
-    ...(await storage.readRow('cache', METADATA_ROW_NAME, cacheMetadataSchema)),
+    ...metadata,
     planChanges: await readRecords('planChanges', planItemChangeSchema),
-    planItems: await readRecords('planItems', planItemSchema),
-    logEntries: await readRecords('logEntries', logEntrySchema),
-    journalEntries: await readRecords('journalEntries', journalEntrySchema),
+    planItems: removeDuplicates(await readRecords('planItems', planItemSchema)),
+    logEntries: removeDuplicates(await readRecords('logEntries', logEntrySchema)),
+    journalEntries: removeDuplicates(await readRecords('journalEntries', journalEntrySchema)),
   };
 }

@@ -44,15 +44,16 @@ export function createCacheWriter(
       storedRows.set(name, records);
     }
 
+    // The metadata holds the cursor and the row names, which must never be ahead of the rows.
+    const metadataJson = JSON.stringify(metadata);
+    if (metadataJson !== storedMetadataJson) {
+      await storage.writeRow('cache', METADATA_ROW_NAME, metadata);
+      storedMetadataJson = metadataJson;
+    }
+
     const obsoleteNames = [...storedRows.keys()].filter((name) => !recordRows.has(name));
     await storage.removeRows('cache', obsoleteNames);
     for (const name of obsoleteNames) storedRows.delete(name);
-
-    // The metadata holds the cursor, which must never be ahead of the stored records.
-    const metadataJson = JSON.stringify(metadata);
-    if (metadataJson === storedMetadataJson) return;
-    await storage.writeRow('cache', METADATA_ROW_NAME, metadata);
-    storedMetadataJson = metadataJson;
   }
 
   function setCache(cache: Cache, { isReplacement }: { isReplacement: boolean }): Promise<boolean> {

@@ -11,7 +11,7 @@ import { createPatientActions, type PatientActions } from './patient-actions';
 import { createPatientStorage, type StorageSection } from './patient-storage';
 import { createPatientStore, type PatientStore } from './patient-store';
 import { loadPersistedValues, type PersistedValues } from './persisted-values';
-import { readQueuedWrites } from './queued-write';
+import { readQueue } from './queued-write';
 import { createWriteQueue } from './write-queue';
 
 /** One patient's data on this device, for the duration of one session. */
@@ -31,13 +31,13 @@ export async function openPatientData(
   profile: Profile,
 ): Promise<PatientData> {
   const storage = createPatientStorage(cacheStorage, profile.id);
-  const [storedCache, writes, values] = await Promise.all([
+  const [storedCache, queueState, values] = await Promise.all([
     ignoreError(readCache(storage)),
-    ignoreError(readQueuedWrites(storage)),
+    readQueue(storage),
     loadPersistedValues(storage),
   ]);
 
-  const store = createPatientStore(storedCache ?? createEmptyCache(profile), writes ?? []);
+  const store = createPatientStore(storedCache ?? createEmptyCache(profile), queueState);
   const abortController = new AbortController();
   const { signal } = abortController;
   const actions = createPatientActions({

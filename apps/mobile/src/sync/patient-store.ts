@@ -2,12 +2,10 @@ import type { ApiErrorReason } from '@sorrel/client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Cache } from './cache';
-import type { QueuedWrite } from './queued-write';
+import type { QueueState } from './queued-write';
 
-export interface PatientState {
+export interface PatientState extends QueueState {
   cache: Cache;
-  /** Pending and rejected writes, oldest first, at most one per record. */
-  writes: readonly QueuedWrite[];
   /** Why the last attempt to send the queue failed. Null after a success. */
   sendErrorReason: ApiErrorReason | null;
   /** Why the last pull failed. Null after a success. */
@@ -16,10 +14,10 @@ export interface PatientState {
 
 export type PatientStore = StoreApi<PatientState>;
 
-export function createPatientStore(cache: Cache, writes: readonly QueuedWrite[]): PatientStore {
+export function createPatientStore(cache: Cache, queueState: QueueState): PatientStore {
   return createStore<PatientState>(() => ({
     cache,
-    writes,
+    ...queueState,
     sendErrorReason: null,
     pullErrorReason: null,
   }));

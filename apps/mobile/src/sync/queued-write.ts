@@ -30,13 +30,22 @@ export function isPendingWrite(write: QueuedWrite): boolean {
   return write.rejection === null;
 }
 
-/** Each write has its own row. An unreadable row is skipped, and kept for a later launch. */
-export async function readQueuedWrites(storage: PatientStorage): Promise<QueuedWrite[]> {
-  const recordIds = await storage.listNames('queue');
-  const writes = await Promise.all(
-    recordIds.map((recordId) => ignoreError(storage.readRow('queue', recordId, queuedWriteSchema))),
-  );
-  return writes
-    .filter((write) => write !== undefined)
-    .sort((first, second) => first.sequence - second.sequence);
+export interface QueueState {
+  /** Pending and rejected writes, oldest first, at most one per record. */
+  writes: readonly QueuedWrite[];
+  /** Records whose queue row is corrupt. Each launch reads it again, until she discards it. */
+  unreadableRecordIds: readonly string[];
+}
+
+/** Each write has its own row, so an unreadable one does not affect the others. */
+export async function readQueue(storage: PatientStorage): Promise<QueueState> {
+  const writes: QueuedWrite[] = [];
+  const unreadableRecordIds: string[] = [];
+  for (const recordId of (await ignoreError(storage.listNames('queue'))) ?? []) {
+    const write = await ignoreError(storage.readRow('queue', recordId, queuedWriteSchema));
+    if (write) writes.push(write);
+    else unreadableRecordIds.push(recordId);
+  }
+  writes.sort((first, second) => first.sequence - second.sequence);
+  return { writes, unreadableRecordIds };
 }

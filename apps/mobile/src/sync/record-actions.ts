@@ -30,6 +30,8 @@ export interface RecordActions {
   retryWrite: (recordId: string) => Promise<void>;
   /** Removes a rejected write. The last confirmed version remains. */
   discardWrite: (recordId: string) => Promise<void>;
+  /** Removes the corrupt queue rows, once she knows that their records were not sent. */
+  discardUnreadableWrites: () => Promise<void>;
 }
 
 type RecordKind = RecordWrite['kind'];
@@ -88,5 +90,6 @@ export function createRecordActions(
       if (write) await saveRecord(write.kind, write.record);
     },
     discardWrite: queue.discardWrite,
+    discardUnreadableWrites: queue.discardUnreadableWrites,
   };
 }

@@ -12,6 +12,7 @@ export interface WriteQueue {
    */
   enqueueWrite: (createWrite: () => RecordWrite) => Promise<void>;
   discardWrite: (recordId: string) => Promise<void>;
+  discardUnreadableWrites: () => Promise<void>;
   completeWrite: (write: QueuedWrite, options: { isCached: boolean }) => Promise<void>;
   rejectWrite: (write: QueuedWrite, rejection: Rejection) => Promise<void>;
 }
@@ -34,13 +35,22 @@ export function createWriteQueue(store: PatientStore, storage: PatientStorage): 
         const sequence = (store.getState().writes.at(-1)?.sequence ?? 0) + 1;
         const write = { ...createWrite(), sequence, rejection: null };
         await storage.writeRow('queue', write.record.id, write);
-        store.setState({ writes: [...getOtherWrites(write.record.id), write] });
+        store.setState(({ unreadableRecordIds }) => ({
+          writes: [...getOtherWrites(write.record.id), write],
+          unreadableRecordIds: unreadableRecordIds.filter((id) => id !== write.record.id),
+        }));
       }),
 
     discardWrite: (recordId) =>
       runExclusive(async () => {
         await storage.removeRows('queue', [recordId]);
         store.setState({ writes: getOtherWrites(recordId) });
+      }),
+
+    discardUnreadableWrites: () =>
+      runExclusive(async () => {
+        await storage.removeRows('queue', store.getState().unreadableRecordIds);
+        store.setState({ unreadableRecordIds: [] });
       }),
 
     // Below, a row that stays pending in storage is sent again on the next launch, which is safe.

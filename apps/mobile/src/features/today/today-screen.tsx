@@ -8,6 +8,7 @@ import { DayLogSection } from '../logs/day-log-section';
 import { PlanUpdateBanner } from '../plan-changes/plan-update-banner';
 import { PlanItemDetail } from '../plan/plan-item-detail';
 import { OfflineIndicator } from '../sync-status/offline-indicator';
+import { UnreadableWritesNotice } from '../sync-status/unreadable-writes-notice';
 import { DateStrip } from './date-strip';
 import { DayRings } from './day-rings';
 import { DayScrollView } from './day-scroll-view';
@@ -34,6 +35,7 @@ export function TodayScreen(): ReactElement {
             <DateStrip selectedDate={date} onSelect={selectDate} />
             <DayRings date={date} />
             {hasSynced && <OfflineIndicator />}
+            <UnreadableWritesNotice />
             <PlanUpdateBanner />
             {dayPlan.isEmpty && (
               <Card>

@@ -6,6 +6,11 @@ export const syncStatus = {
   discard: 'Discard',
   discardTitle: 'Discard this unsaved change?',
   discardMessage: 'It never reached your clinic, and it will be removed from this device.',
+  unreadable_one: '1 change never reached your clinic',
+  unreadable_other: '{{count}} changes never reached your clinic',
+  unreadableDetail:
+    'This device couldn’t read what it had stored. Check your recent logs and journal, and add anything that’s missing.',
+  dismiss: 'Got it',
   rejections: {
     clockAhead: 'This device’s clock is ahead. Check its date and time, then send this again.',
     futureTime: 'Its time is in the future. Choose an earlier time.',
