@@ -1,5 +1,14 @@
+.viewport {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  padding: 5dvh 1.5rem;
+}
+
 /* The whole dialog scrolls, so the arrow keys work wherever the focus is. */
 .content {
+  max-height: 100%;
+  overflow-y: auto;
   scroll-padding-block: 7rem 6rem;
 }
 

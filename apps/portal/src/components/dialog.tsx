@@ -1,4 +1,12 @@
-import { ActionIcon, Modal, Text } from '@mantine/core';
+import {
+  ActionIcon,
+  ModalBase,
+  ModalBaseBody,
+  ModalBaseContent,
+  ModalBaseOverlay,
+  ModalBaseTitle,
+  Text,
+} from '@mantine/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoClose } from 'react-icons/io5';
@@ -31,7 +39,10 @@ function useRestoreFocusOnUnmount(): void {
   );
 }
 
-/** A dialog is open while it is mounted, so its state starts fresh each time. */
+/**
+ * A dialog is open while it is mounted, so its state starts fresh each time. It uses `ModalBase`,
+ * because `Modal` imports `ScrollArea` and Floating UI, which add 19 kB to every page.
+ */
 export function Dialog({
   title,
   description,
@@ -45,31 +56,35 @@ export function Dialog({
 }: DialogProps): ReactNode {
   useRestoreFocusOnUnmount();
   return (
-    <Modal.Root
+    <ModalBase
       opened
-      centered
-      size={width}
-      xOffset={24}
+      lockScroll
+      closeOnClickOutside
       closeOnEscape={!hasNestedDialog}
       trapFocus={!hasNestedDialog}
       returnFocus={false}
       onClose={onClose}
     >
-      <Modal.Overlay bg="var(--color-overlay)" />
-      <Modal.Content radius="lg" classNames={{ content: classes.content }}>
+      <ModalBaseOverlay bg="var(--color-overlay)" />
+      <ModalBaseContent
+        radius="lg"
+        w={width}
+        className={classes.content}
+        innerProps={{ className: classes.viewport }}
+      >
         <div className={classes.header}>
           {icon && <IconTile icon={icon} tone={tone} size={52} />}
           <div className={classes.heading}>
-            <Modal.Title className={classes.title}>{title}</Modal.Title>
+            <ModalBaseTitle className={classes.title}>{title}</ModalBaseTitle>
             {description && <Text c="dimmed">{description}</Text>}
           </div>
           <ActionIcon aria-label="Close" onClick={onClose}>
             <IoClose />
           </ActionIcon>
         </div>
-        <Modal.Body className={classes.body}>{children}</Modal.Body>
+        <ModalBaseBody className={classes.body}>{children}</ModalBaseBody>
         {footer && <div className={classes.footer}>{footer}</div>}
-      </Modal.Content>
-    </Modal.Root>
+      </ModalBaseContent>
+    </ModalBase>
   );
 }

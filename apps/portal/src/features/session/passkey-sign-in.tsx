@@ -1,5 +1,4 @@
 import { Button, Divider } from '@mantine/core';
-import { startAuthentication } from '@simplewebauthn/browser';
 import { ApiError } from '@sorrel/client';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -11,6 +10,8 @@ import { Callout } from '../../components/callout';
 import { startSession } from './session-actions';
 
 async function signInWithPasskey(): Promise<void> {
+  // Imported on demand, because the sign-in page is part of the entry bundle.
+  const { startAuthentication } = await import('@simplewebauthn/browser');
   const { challengeId, options } = await staffApi.createSignInChallenge();
   const credential = await startAuthentication({ optionsJSON: options });
   startSession(await staffApi.signInWithPasskey({ challengeId, credential }));
