@@ -105,6 +105,20 @@ test('a patient whose only staff member was removed is flagged', async () => {
   expect((await getSummary()).flags).toContain('unassigned');
 });
 
+test('the flagged filter includes a patient whose only flag is an expired invitation', async () => {
+  patient = await app.invitePatient({ staff, name: 'Lorraine Hughes' });
+  await publishPlanThrough(28);
+  await app.database.queryRows('update invitations set expires_at = $1', [NOW]);
+
+  expect(await listNames({ filter: 'flagged' })).toContain('Lorraine Hughes');
+});
+
+test("an active patient's expired invitation is not flagged", async () => {
+  await app.database.queryRows('update invitations set expires_at = $1', [NOW]);
+
+  expect((await getSummary()).flags).not.toContain('invitation_expired');
+});
+
 test('an inactive patient has no flags', async () => {
   await staff.api.deactivatePatient(patient.id);
 

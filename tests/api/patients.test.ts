@@ -43,6 +43,14 @@ test('an invitation that SMTP did not accept is reported as failed', async () =>
   expect(invitation.deliveryStatus).toBe('failed');
 });
 
+test('a failed invitation is flagged', async () => {
+  const { email } = await inviteWhileSmtpIsDown();
+
+  const { items } = await admin.api.listPatients({ search: email });
+
+  expect(items[0].flags).toContain('invitation_failed');
+});
+
 test('a failed invitation can be sent again', async () => {
   const { id, email } = await inviteWhileSmtpIsDown();
 
@@ -122,6 +130,16 @@ test.each(['active', 'invited'])('reactivation restores the status %s', async (e
   await admin.api.deactivatePatient(id);
 
   expect((await admin.api.reactivatePatient(id)).status).toBe(expectedStatus);
+});
+
+test('after reactivation, the invitation whose code was deleted is flagged as expired', async () => {
+  const { id, email } = await app.invitePatient();
+  await admin.api.deactivatePatient(id);
+
+  await admin.api.reactivatePatient(id);
+
+  const { items } = await admin.api.listPatients({ search: email });
+  expect(items[0].flags).toContain('invitation_expired');
 });
 
 test('reactivation does not restore earlier sessions', async () => {

@@ -96,12 +96,12 @@ test.describe('after the email fails', () => {
   });
 });
 
-test('an invitation is flagged as expired after seven days', async ({ page, server, staff }) => {
+test('an invitation is shown as expired after seven days', async ({ page, server, staff }) => {
   const { id, email } = await server.invitePatient({ staff });
   const { invitation } = await staff.api.getPatient(id);
   await page.clock.setSystemTime(invitation.expiresAt);
 
-  await page.goto('/patients');
+  await page.goto(`/patients/${id}/logs`);
 
-  await expect(page.getByRole('row', { name: email })).toContainText('Invitation expired');
+  await expect(page.getByText(`The invitation to ${email} has expired`)).toBeVisible();
 });

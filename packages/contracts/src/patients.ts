@@ -46,6 +46,8 @@ export const patientSchema = patientBaseSchema.extend({
 export type Patient = z.infer<typeof patientSchema>;
 
 export const patientFlagSchema = z.enum([
+  'invitation_failed',
+  'invitation_expired',
   'no_logs',
   'no_plan',
   'plan_ending',

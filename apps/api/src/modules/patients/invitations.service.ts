@@ -41,6 +41,14 @@ export class InvitationsService {
     return code;
   }
 
+  /** Call when the codes are deleted, so that staff see that the patient needs a new invitation. */
+  async expireInvitation(transaction: Transaction, patientId: string): Promise<void> {
+    await transaction
+      .update(invitations)
+      .set({ expiresAt: invitations.createdAt })
+      .where(eq(invitations.patientId, patientId));
+  }
+
   /** Call after the commit, so that a slow SMTP server holds no lock. */
   async deliverInvitation(patient: PatientRow, code: string): Promise<void> {
     try {

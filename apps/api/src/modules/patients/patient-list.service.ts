@@ -3,7 +3,7 @@ import type { CalendarDate, PatientListQuery, PatientPage, Staff } from '@sorrel
 import { getDateInTimeZone } from '@sorrel/domain';
 import { and, arrayContains, count, eq, gt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { CLOCK, type Clock } from '../../common/clock';
+import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { createOffsetPage, parseIntegerCursor } from '../../common/pagination';
 import { DATABASE, type Database } from '../../database/database';
 import { containsText, getFirstRow } from '../../database/queries';
@@ -60,7 +60,7 @@ export class PatientListService {
     const offset = parseIntegerCursor(query.cursor);
     const scopeFilter = createScopeFilter(staff, query);
     const currentDate = await this.createCurrentDateExpression();
-    const flags = createFlagsExpression(currentDate);
+    const flags = createFlagsExpression(currentDate, getTimestamp(this.clock));
     const flagCount = sql`cardinality(${flags})`;
     const filters = { all: undefined, flagged: gt(flagCount, 0), unread: hasUnreadMessages };
 

@@ -9,6 +9,7 @@ import { SignInCodesService } from '../auth/sign-in-codes.service';
 import { deviceTokens } from '../notifications/device-tokens.table';
 import { publishEvent } from '../realtime/server-events';
 import { SessionsService } from '../sessions/sessions.service';
+import { InvitationsService } from './invitations.service';
 import { loadPatient } from './load-patient';
 import { updatePatientRow } from './patient-rows';
 
@@ -19,6 +20,7 @@ export class PatientStatusService {
     @Inject(CLOCK) private readonly clock: Clock,
     private readonly accessService: PatientAccessService,
     private readonly codesService: SignInCodesService,
+    private readonly invitationsService: InvitationsService,
     private readonly sessionsService: SessionsService,
   ) {}
 
@@ -31,6 +33,7 @@ export class PatientStatusService {
       async (transaction) => {
         await transaction.delete(deviceTokens).where(eq(deviceTokens.ownerId, patientId));
         await this.codesService.deleteCodes(transaction, patientId);
+        await this.invitationsService.expireInvitation(transaction, patientId);
         await publishEvent(transaction, { type: 'account.changed', accountId: patientId });
         return updatePatientRow(transaction, patientId, { status: 'inactive' });
       },

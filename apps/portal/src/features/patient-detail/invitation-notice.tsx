@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import type { Patient } from '@sorrel/contracts';
+import type { Invitation, Patient } from '@sorrel/contracts';
 import { formatDateTime } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoMail, IoTime } from 'react-icons/io5';
@@ -7,8 +7,12 @@ import { IoMail, IoTime } from 'react-icons/io5';
 import { useResendInvitationMutation } from '../../api/patients';
 import { Callout } from '../../components/callout';
 import { showErrorToast, showToast } from '../../components/toast';
-import { getInvitationState } from '../patients/invitation-state';
 import { useSession } from '../session/use-session';
+
+function getInvitationState(invitation: Invitation): 'sent' | 'failed' | 'expired' {
+  if (invitation.deliveryStatus === 'failed') return 'failed';
+  return Date.parse(invitation.expiresAt) <= Date.now() ? 'expired' : 'sent';
+}
 
 function confirmDelivery({ invitation }: Patient): void {
   if (invitation?.deliveryStatus === 'sent') showToast('A new invitation is on its way');

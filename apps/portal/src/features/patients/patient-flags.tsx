@@ -14,10 +14,11 @@ import {
 
 import { Pill } from '../../components/pill';
 import type { Tone } from '../../theme/tones';
-import { getInvitationState } from './invitation-state';
 import { formatFlag } from './patient-summary-formats';
 
 const FLAG_STYLES: Record<PatientFlag, { tone: Tone; icon: IconType }> = {
+  invitation_failed: { tone: 'danger', icon: IoAlertCircleOutline },
+  invitation_expired: { tone: 'warning', icon: IoMailOutline },
   no_logs: { tone: 'warning', icon: IoTimeOutline },
   no_plan: { tone: 'neutral', icon: IoDocumentOutline },
   plan_ending: { tone: 'water', icon: IoCalendarOutline },
@@ -26,22 +27,10 @@ const FLAG_STYLES: Record<PatientFlag, { tone: Tone; icon: IconType }> = {
 };
 
 export function PatientFlags({ patient }: { patient: PatientSummary }): ReactNode {
-  const invitationState = patient.invitation && getInvitationState(patient.invitation);
-  const hasInvitationFlag = invitationState === 'failed' || invitationState === 'expired';
-  if (patient.flags.length === 0 && !hasInvitationFlag) return <span>–</span>;
+  if (patient.flags.length === 0) return <span>–</span>;
 
   return (
     <Group gap="4px 8px" miw={0}>
-      {invitationState === 'failed' && (
-        <Pill tone="danger" icon={IoAlertCircleOutline}>
-          Invitation not sent
-        </Pill>
-      )}
-      {invitationState === 'expired' && (
-        <Pill tone="warning" icon={IoMailOutline}>
-          Invitation expired
-        </Pill>
-      )}
       {patient.flags.map((flag) => (
         <Pill key={flag} {...FLAG_STYLES[flag]}>
           {formatFlag(flag, patient)}

@@ -30,6 +30,10 @@ function formatPlanEnding({ planEndDate, currentDate }: PatientSummary): string 
 
 export function formatFlag(flag: PatientFlag, patient: PatientSummary): string {
   switch (flag) {
+    case 'invitation_failed':
+      return 'Invitation not sent';
+    case 'invitation_expired':
+      return 'Invitation expired';
     case 'no_logs':
       return patient.lastLog
         ? `No logs ${countDaysBetween(patient.lastLog.localDate, patient.currentDate)} days`
