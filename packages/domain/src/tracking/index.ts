@@ -3,6 +3,7 @@ export * from './day-totals';
 export * from './log-entry-order';
 export * from './log-value-formats';
 export * from './metric-series';
+export * from './moods';
 export * from './number-formats';
 export * from './number-inputs';
 export * from './progress-metrics';

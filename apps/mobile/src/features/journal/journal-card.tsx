@@ -1,5 +1,5 @@
 import type { JournalEntry } from '@sorrel/contracts';
-import { getDateInTimeZone } from '@sorrel/domain';
+import { getDateInTimeZone, getMood } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { useCurrentDate, useRecordSyncState, useTimeZone } from '../../store';
 import { SPACING, useTheme } from '../../theme';
 import { SyncBadge } from '../sync-status/sync-badge';
 import { MoodFace } from './mood-face';
-import { getMood } from './moods';
 
 const VISIBLE_TAG_COUNT = 3;
 const SELECTION_BORDER_WIDTH = 2;

@@ -1,5 +1,5 @@
 import type { JournalEntry } from '@sorrel/contracts';
-import { formatDateTime } from '@sorrel/domain';
+import { formatDateTime, getMood } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { useTimeZone } from '../../store';
 import { SPACING } from '../../theme';
 import { SyncBadge } from '../sync-status/sync-badge';
 import { MoodFace } from './mood-face';
-import { getMood } from './moods';
 
 export function JournalEntryContent({ entry }: { entry: JournalEntry }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
+import type { Mood } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme, type ColorName } from '../../theme';
-import type { Mood } from './moods';
 
 interface MoodFaceProps {
   mood: Mood;

@@ -1,3 +1,4 @@
+import { MOODS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { CompactText, Field, Touchable } from '../../components';
 import { RADIUS, SPACING, useTheme } from '../../theme';
 import { MoodFace } from './mood-face';
-import { MOODS } from './moods';
 
 interface MoodFieldProps {
   value: number | null;

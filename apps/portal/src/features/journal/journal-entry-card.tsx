@@ -1,16 +1,23 @@
 import { Box, Group, Stack, Text, Title } from '@mantine/core';
 import type { JournalComment, JournalEntry } from '@sorrel/contracts';
-import { formatDateTime } from '@sorrel/domain';
+import { formatDateTime, getMood, type Mood } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '../../components/avatar';
 import { Card } from '../../components/card';
-import { IconTile } from '../../components/icon-tile';
 import { Pill } from '../../components/pill';
 import { usePatient } from '../patient-detail/use-patient';
 import { CommentForm } from './comment-form';
 import classes from './journal-entry-card.module.css';
-import { getMoodStyle } from './mood-styles';
+import { MoodTile } from './mood-tile';
+
+const MOOD_LABELS: Record<Mood['name'], string> = {
+  veryLow: 'Feeling very low',
+  low: 'Feeling low',
+  okay: 'Feeling okay',
+  good: 'Feeling good',
+  great: 'Feeling great',
+};
 
 function CommentItem({ comment }: { comment: JournalComment }): ReactNode {
   const { timeZone } = usePatient();
@@ -29,20 +36,20 @@ function CommentItem({ comment }: { comment: JournalComment }): ReactNode {
 
 export function JournalEntryCard({ entry }: { entry: JournalEntry }): ReactNode {
   const { timeZone } = usePatient();
-  const mood = getMoodStyle(entry.mood);
+  const mood = getMood(entry.mood);
 
   return (
     <Card>
       <article aria-label={entry.title} className={classes.entry}>
         <Stack gap="sm">
           <Group gap="sm" wrap="nowrap" align="flex-start">
-            <IconTile icon={mood.icon} tone={mood.tone} size={46} />
+            <MoodTile mood={mood} />
             <Box miw={0}>
               <Title order={3} size="h4">
                 {entry.title}
               </Title>
               <Text c="dimmed">
-                {formatDateTime(entry.createdAt, timeZone)} · {mood.label}
+                {formatDateTime(entry.createdAt, timeZone)} · {MOOD_LABELS[mood.name]}
               </Text>
             </Box>
           </Group>

@@ -1,9 +1,8 @@
-import type { Tone } from '../../theme';
-
 export interface Mood {
   rating: number;
   name: 'veryLow' | 'low' | 'okay' | 'good' | 'great';
-  tone: Tone;
+  /** A color pair that both the phone's and the portal's theme define. */
+  tone: 'neutral' | 'sleep' | 'water' | 'food' | 'activity';
   /** An SVG path in the face's 24 × 24 view box. A closed path is filled. */
   mouthPath: string;
 }
