@@ -4,7 +4,7 @@ import { createTextSchema, emailSchema, idSchema, nameSchema, timestampSchema } 
 import { profileSchema } from './profile';
 import { staffSchema } from './staff';
 
-export function normalizeSignInCode(code: string): string {
+function normalizeSignInCode(code: string): string {
   // U+2010 to U+2015 are the dashes that keyboards and mail clients substitute for a hyphen.
   return code.replace(/[\s\-\u2010-\u2015]/g, '').toUpperCase();
 }

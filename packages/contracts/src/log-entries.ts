@@ -30,7 +30,7 @@ export const logTypeSchema = z.enum([
 ]);
 export type LogType = z.infer<typeof logTypeSchema>;
 
-export const logSourceSchema = z.enum(['manual', 'health', 'plan']);
+const logSourceSchema = z.enum(['manual', 'health', 'plan']);
 export type LogSource = z.infer<typeof logSourceSchema>;
 
 /** An instant with the calendar date and UTC offset that the device had at that instant. */

@@ -45,7 +45,7 @@ export const patientSchema = patientBaseSchema.extend({
 });
 export type Patient = z.infer<typeof patientSchema>;
 
-export const patientFlagSchema = z.enum([
+const patientFlagSchema = z.enum([
   'invitation_failed',
   'invitation_expired',
   'no_logs',

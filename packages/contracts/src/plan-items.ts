@@ -12,7 +12,7 @@ import {
   nameSchema,
 } from './primitives';
 
-export const planItemKindSchema = z.enum(['meal', 'exercise', 'tip', 'motivation']);
+const planItemKindSchema = z.enum(['meal', 'exercise', 'tip', 'motivation']);
 export type PlanItemKind = z.infer<typeof planItemKindSchema>;
 
 export const slotSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snack', 'any']);

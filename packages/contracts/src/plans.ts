@@ -27,7 +27,7 @@ export type Targets = z.infer<typeof targetsSchema>;
 export const DEFAULT_TARGETS: Targets = targetsSchema.parse({});
 
 /** Targets apply from `fromDate` until the next period starts. */
-export const targetPeriodSchema = z.object({
+const targetPeriodSchema = z.object({
   fromDate: calendarDateSchema,
   targets: targetsSchema,
 });

@@ -11,7 +11,7 @@ import {
   timestampSchema,
 } from './primitives';
 
-export const templateItemSchema = itemContentSchema.extend({
+const templateItemSchema = itemContentSchema.extend({
   dayOffset: z.int().min(0).lt(LIMITS.templateDayCount),
 });
 export type TemplateItem = z.infer<typeof templateItemSchema>;

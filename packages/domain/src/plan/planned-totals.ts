@@ -1,7 +1,7 @@
 import type { ItemContent, Targets } from '@sorrel/contracts';
 
 const TARGET_NUTRIENTS = ['kcal', 'proteinG', 'fiberG', 'calciumMg'] as const;
-export type TargetNutrient = (typeof TARGET_NUTRIENTS)[number];
+type TargetNutrient = (typeof TARGET_NUTRIENTS)[number];
 
 /** A total is far from its target when it differs by more than this fraction. */
 const TARGET_TOLERANCE = 0.2;
