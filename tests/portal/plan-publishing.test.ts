@@ -115,7 +115,9 @@ test('publishes the note to the patient', async ({ page, staff, patient }) => {
   await review.getByLabel('Note to').fill('Tell me how the week feels.');
   await confirmPublish(page, 1);
 
-  expect(await getPatientPlan(patient)).toMatchObject({ note: 'Tell me how the week feels.' });
+  expect(await getPatientPlan(patient)).toMatchObject({
+    notes: [{ note: 'Tell me how the week feels.' }],
+  });
 });
 
 test('a lost publish response is reported as published', async ({ page, staff, patient }) => {

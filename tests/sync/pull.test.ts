@@ -141,3 +141,41 @@ test('a changed target is listed while the note of the first version is unseen',
 
   expect(getTargetChanges(device.getState().cache.plan)).toMatchObject([{ value: 1_600 }]);
 });
+
+describe('plan notes', () => {
+  function publishNote(note) {
+    return publishPlan(app.admin, patient.id, { note });
+  }
+
+  async function pullUnreadNotes() {
+    await device.refresh();
+    const { isSeen, notes } = device.getState().cache.plan;
+    return isSeen ? [] : notes.map(({ note }) => note);
+  }
+
+  test('start with the latest one on a device that has no plan', async () => {
+    for (const note of ['Welcome', 'More fiber', null]) await publishNote(note);
+
+    expect(await pullUnreadNotes()).toEqual(['More fiber']);
+  });
+
+  test('accumulate over unread and missed versions', async () => {
+    await publishNote('Welcome');
+    await device.refresh();
+
+    await publishNote('More fiber');
+    await publishNote(null);
+
+    expect(await pullUnreadNotes()).toEqual(['Welcome', 'More fiber']);
+  });
+
+  test('are not repeated once she has read them', async () => {
+    await publishNote('Welcome');
+    await device.refresh();
+    device.actions.markPlanSeen();
+
+    await publishNote('More fiber');
+
+    expect(await pullUnreadNotes()).toEqual(['More fiber']);
+  });
+});

@@ -102,15 +102,20 @@ export const resolvedPlanSchema = z.object({
 });
 export type ResolvedPlan = z.infer<typeof resolvedPlanSchema>;
 
+const planNoteSchema = planVersionSchema.extend({ note: z.string() });
+export type PlanNote = z.infer<typeof planNoteSchema>;
+
 /**
  * `items` replace the device's items from `fromDate` on. `targetPeriods` cover the whole history
  * window and replace all of the device's periods.
  */
-export const planUpdateSchema = planVersionSchema.omit({ effectiveFrom: true }).extend({
+export const planUpdateSchema = planVersionSchema.omit({ effectiveFrom: true, note: true }).extend({
   ...resolvedPlanSchema.shape,
   fromDate: calendarDateSchema,
   startDate: calendarDateSchema,
   /** The last date that has an item. */
   endDate: calendarDateSchema.nullable(),
+  /** The notes of all versions after the cursor, oldest first. */
+  notes: z.array(planNoteSchema),
 });
 export type PlanUpdate = z.infer<typeof planUpdateSchema>;

@@ -37,11 +37,13 @@ export function applyPlanUpdate(cache: Cache, update: PlanUpdate): Cache {
   const planItems = sortPlanItems(replacePlanItemsFrom(cache.planItems, items, fromDate));
 
   if (!cache.plan) {
-    // The device has nothing to compare with, so only the note of her first version is announced.
-    const isSeen = !(summary.version === 1 && summary.note);
-    return { ...cache, planItems, plan: { ...summary, previousTargets: null, isSeen } };
+    // The device has nothing to compare with, so only the latest note is announced.
+    const notes = summary.notes.slice(-1);
+    const plan = { ...summary, notes, previousTargets: null, isSeen: notes.length === 0 };
+    return { ...cache, planItems, plan };
   }
-  if (cache.plan.version === summary.version) return { ...cache, planItems };
+  const cachedVersion = cache.plan.version;
+  if (cachedVersion === summary.version) return { ...cache, planItems };
 
   const seenItems = cache.plan.isSeen ? cache.planItems : revertPlanChanges(cache);
   const cachedTargets = getLatestTargets(cache.plan);
@@ -49,7 +51,12 @@ export function applyPlanUpdate(cache: Cache, update: PlanUpdate): Cache {
     ? cachedTargets
     : (cache.plan.previousTargets ?? cachedTargets);
   const planChanges = diffPlanItems(seenItems, planItems);
-  const plan = { ...summary, previousTargets: seenTargets };
-  const isSeen = planChanges.length === 0 && getTargetChanges(plan).length === 0 && !plan.note;
+  const notes = [
+    ...(cache.plan.isSeen ? [] : cache.plan.notes),
+    ...summary.notes.filter(({ version }) => version > cachedVersion),
+  ];
+  const plan = { ...summary, notes, previousTargets: seenTargets };
+  const isSeen =
+    planChanges.length === 0 && getTargetChanges(plan).length === 0 && notes.length === 0;
   return { ...cache, planItems, planChanges, plan: { ...plan, isSeen } };
 }

@@ -115,18 +115,22 @@ export class ChangesService {
       wasPublished,
       lte(plans.changeSequence, patient.changeSequence),
     );
-    const firstNewVersion = versions.find((plan) => plan.changeSequence > cursor);
+    const newVersions = versions.filter((plan) => plan.changeSequence > cursor);
+    const [firstNewVersion] = newVersions;
     const latestVersion = versions.at(-1);
     if (!firstNewVersion || !latestVersion) return null;
 
     const fromDate = getLaterDate(firstNewVersion.effectiveFrom, historyStart);
     const { items } = await resolvePlan(this.database, versions, { fromDate });
-    const { effectiveFrom, ...publication } = toPlanVersion(latestVersion);
+    const { effectiveFrom, note, ...publication } = toPlanVersion(latestVersion);
     return {
       ...publication,
       fromDate,
       startDate: latestVersion.startDate,
       endDate: patient.planEndDate,
+      notes: newVersions.flatMap((plan) =>
+        plan.note ? [{ ...toPlanVersion(plan), note: plan.note }] : [],
+      ),
       targetPeriods: listTargetPeriods(versions, { fromDate: historyStart }),
       items,
     };

@@ -14,7 +14,7 @@ import {
 import { usePatientActions, usePlan, usePlanChanges, useTimeZone } from '../../store';
 import { SPACING } from '../../theme';
 import { ItemChangeCard } from './item-change-card';
-import { PlanNote } from './plan-note';
+import { PlanNoteCard } from './plan-note-card';
 import { TargetChanges } from './target-changes';
 
 export function PlanChangesScreen(): ReactElement {
@@ -30,7 +30,8 @@ export function PlanChangesScreen(): ReactElement {
     if (isFocused && !isSeen) markPlanSeen();
   }, [isFocused, isSeen, markPlanSeen]);
 
-  const isEmpty = itemChanges.length === 0 && targetChanges.length === 0 && !plan?.note;
+  const notes = plan?.notes ?? [];
+  const isEmpty = itemChanges.length === 0 && targetChanges.length === 0 && notes.length === 0;
   const subtitle = plan
     ? t('planChanges.published', {
         date: formatDate(getDateInTimeZone(new Date(plan.publishedAt), timeZone), 'monthDay'),
@@ -47,7 +48,9 @@ export function PlanChangesScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenTitle title={t('planChanges.title')} subtitle={subtitle} />
-            {plan?.note ? <PlanNote authorName={plan.publishedByName} note={plan.note} /> : null}
+            {notes.map((note) => (
+              <PlanNoteCard key={note.version} {...note} />
+            ))}
             {targetChanges.length > 0 && <TargetChanges changes={targetChanges} />}
             {isEmpty && (
               <EmptyState

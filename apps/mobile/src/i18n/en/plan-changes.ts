@@ -6,7 +6,7 @@ export const planChanges = {
   dismiss: 'Dismiss the plan update',
   title: 'What changed',
   published: 'Updated {{date}} by {{name}}',
-  noteFrom: 'Note from {{name}}',
+  noteFrom: 'From {{name}}, {{date}}',
   types: { added: 'New', changed: 'Updated', removed: 'Removed' },
   previousTitle: 'Instead of {{title}}',
   changedValue: 'Now {{value}}\nWas {{previousValue}}',

@@ -1,18 +1,22 @@
+import type { PlanNote } from '@sorrel/contracts';
+import { formatDate, getDateInTimeZone } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Text } from '../../components';
+import { useTimeZone } from '../../store';
 import { SIZE } from '../../theme';
 
-export function PlanNote({ authorName, note }: { authorName: string; note: string }): ReactElement {
+export function PlanNoteCard({ note, publishedAt, publishedByName }: PlanNote): ReactElement {
   const { t } = useTranslation();
+  const date = formatDate(getDateInTimeZone(new Date(publishedAt), useTimeZone()), 'monthDay');
   return (
     <Card style={styles.card}>
-      <Avatar name={authorName} size={SIZE.touchTarget} />
+      <Avatar name={publishedByName} size={SIZE.touchTarget} />
       <View style={styles.text}>
         <Text variant="label" weight="semibold" color="textSecondary">
-          {t('planChanges.noteFrom', { name: authorName })}
+          {t('planChanges.noteFrom', { name: publishedByName, date })}
         </Text>
         <Text>{note}</Text>
       </View>
