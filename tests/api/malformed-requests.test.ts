@@ -30,7 +30,10 @@ const parameters = {
   entryId: (await targetPatient.api.putJournalEntry(randomUUID(), buildJournalEntry())).id,
   staffId: (await app.createStaff()).id,
   templateId: (
-    await app.admin.api.createTemplate(buildRequestBody({ method: 'POST', path: '/templates' }))
+    await app.admin.api.saveTemplate(randomUUID(), {
+      ...buildRequestBody({ method: 'PUT', path: '/templates/:templateId' }),
+      revision: 0,
+    })
   ).id,
 };
 

@@ -84,7 +84,6 @@ test('staff, assignments, template writes and the audit log require an admin', (
     'POST /staff',
     'POST /staff/:staffId/deactivate',
     'POST /staff/:staffId/reactivate',
-    'POST /templates',
     'PUT /patients/:patientId/care-team',
     'PUT /templates/:templateId',
   ]);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { buildPlanItem } from '../support/builders';
@@ -9,7 +11,7 @@ const coach = await app.createStaff({ role: 'coach' });
 
 function createTemplate(name, dayOffsets = [0]) {
   const items = dayOffsets.map((dayOffset) => ({ ...buildPlanItem(), dayOffset }));
-  return admin.api.createTemplate({ name, items });
+  return admin.api.saveTemplate(randomUUID(), { name, items, revision: 0 });
 }
 
 test('a coach reads the template that an admin created', async () => {
@@ -34,11 +36,24 @@ test('templates are filtered by name and category', async () => {
 
 test('saving a stale template revision is a conflict', async () => {
   const template = await createTemplate('Porridge');
-  await admin.api.updateTemplate(template.id, { ...template, name: 'Oatmeal' });
+  await admin.api.saveTemplate(template.id, { ...template, name: 'Oatmeal' });
 
-  await expect(admin.api.updateTemplate(template.id, template)).rejects.toMatchObject({
+  await expect(admin.api.saveTemplate(template.id, template)).rejects.toMatchObject({
     reason: 'revision_conflict',
   });
+});
+
+test('repeating a creation returns the same template', async () => {
+  const template = await createTemplate('Granola');
+
+  expect(await admin.api.saveTemplate(template.id, { ...template, revision: 0 })).toEqual(template);
+});
+
+test('repeating an edit is not a conflict', async () => {
+  const edit = { ...(await createTemplate('Muesli')), name: 'Bircher muesli' };
+  const template = await admin.api.saveTemplate(edit.id, edit);
+
+  expect(await admin.api.saveTemplate(edit.id, edit)).toEqual(template);
 });
 
 test('a deleted template is not found', async () => {

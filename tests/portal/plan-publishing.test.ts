@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   addDays,
   createMealEntry,
@@ -62,7 +64,11 @@ test('applies a four-week template, changes one lunch and publishes in at most 1
     ),
   );
   const name = `Four weeks ${patient.id}`;
-  await server.admin.api.createTemplate({ name, items: createTemplateItems(meals, MONDAY) });
+  await server.admin.api.saveTemplate(randomUUID(), {
+    name,
+    items: createTemplateItems(meals, MONDAY),
+    revision: 0,
+  });
   await saveDraft(server.admin, patient.id, { startDate: getClinicDate() });
   await page.goto(`/patients/${patient.id}/plan`);
   // A click and a filled field are one interaction each.

@@ -8,6 +8,7 @@ import {
   addItem,
   buildLunch,
   dragWithMouse,
+  dropNextResponse,
   editItem,
   getButton,
   getCard,
@@ -23,7 +24,8 @@ const test = base.extend({
   /** A dinner template. Its name is unique, because the tests of a worker share their clinic. */
   template: async ({ server }, use) => {
     const items = createTemplateItems([buildLunch({ title: 'Baked cod', slot: 'dinner' })], MONDAY);
-    await use(await server.admin.api.createTemplate({ name: `Cod ${randomUUID()}`, items }));
+    const id = randomUUID();
+    await use(await server.admin.api.saveTemplate(id, { name: `Cod ${id}`, items, revision: 0 }));
   },
 });
 
@@ -126,7 +128,7 @@ test.describe('an admin', () => {
   test("overwrites another admin's edit only on request", async ({ page, server, template }) => {
     await page.goto(`/templates/${template.id}`);
     await editItem(page, 'Baked cod', { 'Calories (kcal)': '610' });
-    await server.admin.api.updateTemplate(template.id, { ...template, name: 'Renamed' });
+    await server.admin.api.saveTemplate(template.id, { ...template, name: 'Renamed' });
 
     await getButton(page, 'Save template').click();
     await getButton(page, 'Overwrite with mine').click();
@@ -162,5 +164,24 @@ test.describe('an admin', () => {
     expect(await findTemplate(staff, name)).toMatchObject({
       items: [{ dayOffset: 0 }, { dayOffset: 1 }],
     });
+  });
+
+  test('gets one template when saving again after a lost response', async ({
+    page,
+    staff,
+    patient,
+  }) => {
+    await saveDraft(staff, patient.id, { items: [buildLunch()] });
+    await openPlan(page, patient);
+    const dialog = await openMenuDialog(page, 'More plan actions', 'Save week as template');
+    await dropNextResponse(page, '**/v1/templates/*');
+    await submitDialog(page, { 'Template name': `First ${staff.id}` }, 'Save template');
+    await expect(dialog.getByRole('alert')).toBeVisible();
+
+    await submitDialog(page, { 'Template name': `Second ${staff.id}` }, 'Save template');
+
+    await expect(dialog).toBeHidden();
+    const { items } = await staff.api.listTemplates({ search: staff.id });
+    expect(items).toMatchObject([{ name: `Second ${staff.id}` }]);
   });
 });

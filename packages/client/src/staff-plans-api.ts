@@ -17,10 +17,9 @@ import {
   type ResolvedPlan,
   type RevisionInput,
   type Template,
-  type TemplateInput,
   type TemplateQuery,
+  type TemplateSave,
   type TemplateSummary,
-  type TemplateUpdate,
 } from '@sorrel/contracts';
 
 import type { HttpClient } from './http-client';
@@ -39,8 +38,7 @@ export interface StaffPlansApi {
   getPlanVersion: (patientId: string, version: number) => Promise<PlanVersionDetail>;
   listTemplates: (query: TemplateQuery) => Promise<Page<TemplateSummary>>;
   getTemplate: (templateId: string) => Promise<Template>;
-  createTemplate: (body: TemplateInput) => Promise<Template>;
-  updateTemplate: (templateId: string, body: TemplateUpdate) => Promise<Template>;
+  saveTemplate: (templateId: string, body: TemplateSave) => Promise<Template>;
   deleteTemplate: (templateId: string) => Promise<void>;
 }
 
@@ -61,8 +59,7 @@ export function createStaffPlansApi(http: HttpClient): StaffPlansApi {
       http.get(`/patients/${patientId}/plan/versions/${version}`, planVersionDetailSchema),
     listTemplates: (query) => http.get('/templates', templateSummaryPageSchema, query),
     getTemplate: (templateId) => http.get(`/templates/${templateId}`, templateSchema),
-    createTemplate: (body) => http.send('POST', '/templates', templateSchema, body),
-    updateTemplate: (templateId, body) =>
+    saveTemplate: (templateId, body) =>
       http.send('PUT', `/templates/${templateId}`, templateSchema, body),
     deleteTemplate: (templateId) => http.execute('DELETE', `/templates/${templateId}`),
   };

@@ -22,8 +22,9 @@ export const templateInputSchema = z.object({
 });
 export type TemplateInput = z.infer<typeof templateInputSchema>;
 
-export const templateUpdateSchema = templateInputSchema.extend(revisionInputSchema.shape);
-export type TemplateUpdate = z.infer<typeof templateUpdateSchema>;
+/** `revision` is the revision that the editor loaded, or 0 to create the template. */
+export const templateSaveSchema = templateInputSchema.extend(revisionInputSchema.shape);
+export type TemplateSave = z.infer<typeof templateSaveSchema>;
 
 /** A template of several items is a `program`. A single motivation item counts as a `tip`. */
 export const templateCategorySchema = z.enum(['meal', 'exercise', 'tip', 'program']);

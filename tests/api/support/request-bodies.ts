@@ -63,7 +63,6 @@ export function buildRequestBody({ method, path }) {
     'POST /patients/:patientId/journal-entries/:entryId/comments': { body: 'Thank you.' },
     'POST /staff': { ...account, role: 'coach' },
     'PATCH /staff/:staffId': { name: account.name, role: 'coach' },
-    'POST /templates': template,
     'PUT /templates/:templateId': template,
   };
   return bodies[`${method} ${path}`] ?? {};

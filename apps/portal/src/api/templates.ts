@@ -3,8 +3,8 @@ import type {
   Template,
   TemplateInput,
   TemplateQuery,
+  TemplateSave,
   TemplateSummary,
-  TemplateUpdate,
 } from '@sorrel/contracts';
 import {
   keepPreviousData,
@@ -34,12 +34,17 @@ function invalidateTemplateLists(): void {
   void queryClient.invalidateQueries({ queryKey: TEMPLATE_LISTS_KEY });
 }
 
-export function createTemplate(input: TemplateInput): Promise<Template> {
-  return staffApi.createTemplate(input).finally(invalidateTemplateLists);
+export function saveTemplate(templateId: string, input: TemplateSave): Promise<Template> {
+  return staffApi.saveTemplate(templateId, input).finally(invalidateTemplateLists);
 }
 
-export function updateTemplate(templateId: string, update: TemplateUpdate): Promise<Template> {
-  return staffApi.updateTemplate(templateId, update).finally(invalidateTemplateLists);
+/** Replaces the template, whatever its stored revision is. */
+export async function overwriteTemplate(
+  templateId: string,
+  input: TemplateInput,
+): Promise<Template> {
+  const { revision } = await staffApi.getTemplate(templateId);
+  return saveTemplate(templateId, { ...input, revision });
 }
 
 export function deleteTemplate(templateId: string): Promise<void> {

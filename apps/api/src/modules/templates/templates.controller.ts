@@ -1,24 +1,12 @@
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Put, Query } from '@nestjs/common';
 import {
-  Body,
-  Controller,
-  Delete,
-  Get,
-  HttpCode,
-  HttpStatus,
-  Post,
-  Put,
-  Query,
-} from '@nestjs/common';
-import {
-  templateInputSchema,
   templateQuerySchema,
-  templateUpdateSchema,
+  templateSaveSchema,
   type Page,
   type Template,
-  type TemplateInput,
   type TemplateQuery,
+  type TemplateSave,
   type TemplateSummary,
-  type TemplateUpdate,
 } from '@sorrel/contracts';
 
 import { IdParam } from '../../common/id-param';
@@ -43,19 +31,13 @@ export class TemplatesController {
     return this.templatesService.getTemplate(templateId);
   }
 
-  @Post()
-  @Access('admin')
-  createTemplate(@Body({ schema: templateInputSchema }) body: TemplateInput): Promise<Template> {
-    return this.templatesService.createTemplate(body);
-  }
-
   @Put(':templateId')
   @Access('admin')
-  updateTemplate(
+  saveTemplate(
     @IdParam('templateId') templateId: string,
-    @Body({ schema: templateUpdateSchema }) body: TemplateUpdate,
+    @Body({ schema: templateSaveSchema }) body: TemplateSave,
   ): Promise<Template> {
-    return this.templatesService.updateTemplate(templateId, body);
+    return this.templatesService.saveTemplate(templateId, body);
   }
 
   @Delete(':templateId')

@@ -1,12 +1,13 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { Inject, Injectable } from '@nestjs/common';
 import type {
   Page,
   Template,
-  TemplateInput,
   TemplateOverview,
   TemplateQuery,
+  TemplateSave,
   TemplateSummary,
-  TemplateUpdate,
 } from '@sorrel/contracts';
 import { getTemplateOverview } from '@sorrel/domain';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -16,7 +17,7 @@ import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { createOffsetPage, parseIntegerCursor } from '../../common/pagination';
 import { assertRevision } from '../../common/validation';
 import { DATABASE, type Database } from '../../database/database';
-import { containsText, getFirstRow } from '../../database/queries';
+import { containsText } from '../../database/queries';
 import { templates } from './templates.table';
 
 const PAGE_SIZE = 50;
@@ -66,39 +67,35 @@ export class TemplatesService {
     return flattenOverview(template);
   }
 
-  async createTemplate(input: TemplateInput): Promise<Template> {
-    const rows = await this.database.insert(templates).values(this.createRow(input)).returning();
-    return flattenOverview(getFirstRow(rows));
-  }
-
-  updateTemplate(templateId: string, { revision, ...input }: TemplateUpdate): Promise<Template> {
-    const hasTemplateId = eq(templates.id, templateId);
+  /** Repeating a save whose response was lost returns the stored template, not a conflict. */
+  saveTemplate(templateId: string, { revision, name, items }: TemplateSave): Promise<Template> {
+    const row = {
+      id: templateId,
+      revision: revision + 1,
+      name,
+      items,
+      overview: getTemplateOverview(items),
+      updatedAt: getTimestamp(this.clock),
+    };
     return this.database.transaction(async (transaction) => {
-      const [template] = await transaction
-        .select({ revision: templates.revision })
+      if (revision === 0) await transaction.insert(templates).values(row).onConflictDoNothing();
+      const hasTemplateId = eq(templates.id, templateId);
+      const [storedRow] = await transaction
+        .select()
         .from(templates)
         .where(hasTemplateId)
         .for('update');
-      if (!template) throw createNotFoundException(templateId);
-      assertRevision(revision, template.revision);
-      const rows = await transaction
-        .update(templates)
-        .set({ ...this.createRow(input), revision: revision + 1 })
-        .where(hasTemplateId)
-        .returning();
-      return flattenOverview(getFirstRow(rows));
+      if (!storedRow) throw createNotFoundException(templateId);
+      const isAlreadySaved = storedRow.name === name && isDeepStrictEqual(storedRow.items, items);
+      if (isAlreadySaved) return flattenOverview(storedRow);
+
+      assertRevision(revision, storedRow.revision);
+      await transaction.update(templates).set(row).where(hasTemplateId);
+      return flattenOverview(row);
     });
   }
 
   async deleteTemplate(templateId: string): Promise<void> {
     await this.database.delete(templates).where(eq(templates.id, templateId));
-  }
-
-  private createRow(input: TemplateInput): typeof templates.$inferInsert {
-    return {
-      ...input,
-      overview: getTemplateOverview(input.items),
-      updatedAt: getTimestamp(this.clock),
-    };
   }
 }

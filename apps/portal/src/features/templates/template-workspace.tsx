@@ -18,14 +18,14 @@ import type { TemplateDraft } from './use-template-draft';
 const nameFormSchema = templateInputSchema.pick({ name: true });
 
 function SaveErrorCallout({ draft }: { draft: TemplateDraft }): ReactNode {
-  const { saveError, savedTemplate } = draft;
+  const { saveError } = draft;
   if (!saveError) return null;
-  if (savedTemplate && hasErrorReason(saveError, 'revision_conflict')) {
+  if (hasErrorReason(saveError, 'revision_conflict')) {
     return (
       <ConflictCallout
         hasUnsavedEdits
         title="This template changed while you had it open"
-        onReload={() => draft.reloadTemplate(savedTemplate.id)}
+        onReload={() => draft.reloadTemplate()}
         onOverwrite={() => draft.saveTemplate({ shouldOverwrite: true })}
       />
     );

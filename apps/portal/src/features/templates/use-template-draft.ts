@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { staffApi } from '../../api/staff-api';
-import { createTemplate, updateTemplate } from '../../api/templates';
+import { overwriteTemplate, saveTemplate } from '../../api/templates';
 import { showErrorToast, showToast } from '../../components/toast';
 import { createHistory, type EditHistory } from '../plan-editor/edit-history';
 import { createId } from '../plan-editor/editor-actions';
@@ -26,7 +26,7 @@ export interface TemplateDraft {
   isSaving: boolean;
   saveError: Error | null;
   saveTemplate: (options: { shouldOverwrite: boolean }) => void;
-  reloadTemplate: (templateId: string) => void;
+  reloadTemplate: () => void;
 }
 
 function createSavedTemplate(template?: Template): SavedTemplate {
@@ -44,11 +44,13 @@ function createSavedTemplate(template?: Template): SavedTemplate {
 
 /** A template is in use as soon as it is saved, so it is saved on request, not automatically. */
 export function useTemplateDraft(initialTemplate?: Template): TemplateDraft {
+  // A new template gets its id here, so that a repeated save cannot create a second one.
+  const [templateId] = useState(() => initialTemplate?.id ?? createId());
   const [saved, setSaved] = useState(() => createSavedTemplate(initialTemplate));
   const [history, setHistory] = useState(() => createHistory(saved.items));
   const [typedName, setName] = useState(initialTemplate?.name);
   const items = history.present;
-  // Until a name is typed, a single item lends its title.
+  // Until a name is typed, a single item's title is the name.
   const name = typedName ?? (items.length === 1 ? items[0]?.title : undefined) ?? '';
 
   const save = useMutation({
@@ -58,11 +60,10 @@ export function useTemplateDraft(initialTemplate?: Template): TemplateDraft {
       shouldOverwrite: boolean;
     }): Promise<SavedTemplate> => {
       const input = { name, items: createTemplateItems(items, TEMPLATE_START_DATE) };
-      if (!saved.template) return { items, template: await createTemplate(input) };
-      const { id, revision } = shouldOverwrite
-        ? await staffApi.getTemplate(saved.template.id)
-        : saved.template;
-      return { items, template: await updateTemplate(id, { ...input, revision }) };
+      const template = shouldOverwrite
+        ? await overwriteTemplate(templateId, input)
+        : await saveTemplate(templateId, { ...input, revision: saved.template?.revision ?? 0 });
+      return { items, template };
     },
     onSuccess: (result) => {
       setSaved(result);
@@ -71,7 +72,7 @@ export function useTemplateDraft(initialTemplate?: Template): TemplateDraft {
   });
 
   const reload = useMutation({
-    mutationFn: (templateId: string) => staffApi.getTemplate(templateId),
+    mutationFn: () => staffApi.getTemplate(templateId),
     onSuccess: (template) => {
       const reloaded = createSavedTemplate(template);
       setSaved(reloaded);

@@ -1,13 +1,15 @@
 import { TextInput } from '@mantine/core';
 import { templateInputSchema, type CalendarDate, type PlanItem } from '@sorrel/contracts';
 import { createTemplateItems } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IoBookmark } from 'react-icons/io5';
 
-import { createTemplate } from '../../../api/templates';
+import { hasErrorReason } from '../../../api/describe-error';
+import { overwriteTemplate, saveTemplate } from '../../../api/templates';
 import { FormDialog } from '../../../components/form-dialog';
 import { showToast } from '../../../components/toast';
 import { useSchemaForm } from '../../../forms/use-schema-form';
+import { createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
 import { formatCount } from '../item-text';
 
@@ -20,15 +22,20 @@ interface SaveTemplateDialogProps {
 
 export function SaveTemplateDialog({ items, startDate }: SaveTemplateDialogProps): ReactNode {
   const { closeDialog } = useEditor();
+  const [templateId] = useState(createId);
   const onlyItem = items.length === 1 ? items[0] : undefined;
   const form = useSchemaForm({
     schema,
     initialValues: { name: onlyItem?.title ?? '' },
     onSubmit: async ({ name }) => {
-      await createTemplate({
-        name,
-        items: createTemplateItems(items, onlyItem?.date ?? startDate),
-      });
+      const input = { name, items: createTemplateItems(items, onlyItem?.date ?? startDate) };
+      try {
+        await saveTemplate(templateId, { ...input, revision: 0 });
+      } catch (error) {
+        if (!hasErrorReason(error, 'revision_conflict')) throw error;
+        // An earlier attempt with another name was stored, although its response was lost.
+        await overwriteTemplate(templateId, input);
+      }
       showToast(`Saved “${name}” as a template.`);
       closeDialog();
     },
