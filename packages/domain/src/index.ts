@@ -3,6 +3,7 @@ export * from './dates';
 export * from './group-by';
 export * from './health';
 export * from './initials';
+export * from './join-details';
 export * from './meals';
 export * from './plan';
 export * from './tracking';

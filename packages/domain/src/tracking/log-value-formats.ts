@@ -5,6 +5,7 @@ import {
   type UnitSystem,
 } from '@sorrel/contracts';
 
+import { joinDetails } from '../join-details';
 import { formatDuration, formatNumber } from './number-formats';
 import { formatBloodPressure } from './progress-metrics';
 import { formatMeasurement } from './units';
@@ -13,15 +14,11 @@ export function formatKcal(kcal: number): string {
   return `${formatNumber(kcal)} kcal`;
 }
 
-function joinParts(parts: readonly (string | false)[]): string {
-  return parts.filter((part) => part !== false).join(' · ');
-}
-
 function formatBodyValues(
   { weightKg, waistCm, bpSys, bpDia }: BodyValues,
   unitSystem: UnitSystem,
 ): string {
-  return joinParts([
+  return joinDetails([
     weightKg != null && formatMeasurement(weightKg, 'weight', unitSystem),
     waistCm != null && `${formatMeasurement(waistCm, 'length', unitSystem)} waist`,
     bpSys != null && bpDia != null && formatBloodPressure(bpSys, bpDia),
@@ -34,7 +31,7 @@ export function formatLogValues({ type, values }: LogEntryInput, unitSystem: Uni
     case 'food':
       return values.portionFactor === 0 ? 'Skipped' : formatKcal(values.kcal);
     case 'activity':
-      return joinParts([
+      return joinDetails([
         formatDuration(values.minutes),
         values.kcal != null && formatKcal(values.kcal),
       ]);
@@ -43,7 +40,7 @@ export function formatLogValues({ type, values }: LogEntryInput, unitSystem: Uni
     case 'water':
       return formatMeasurement(values.ml, 'volume', unitSystem);
     case 'sleep':
-      return joinParts([
+      return joinDetails([
         formatDuration(values.minutes),
         values.quality != null && `quality ${values.quality} of ${VALUE_RANGES.rating.max}`,
       ]);

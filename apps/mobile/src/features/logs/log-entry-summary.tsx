@@ -1,5 +1,5 @@
 import type { CalendarDate, LogEntry, LogType } from '@sorrel/contracts';
-import { formatDate, formatEntryTime, formatLogValues } from '@sorrel/domain';
+import { formatDate, formatEntryTime, formatLogValues, joinDetails } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,7 +41,7 @@ export function LogEntrySummary({ entry, listDate }: LogEntrySummaryProps): Reac
           <SyncBadge recordId={entry.id} />
         </View>
         <Text variant="label" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
         {note ? (
           <Text variant="label" color="textSecondary" numberOfLines={2}>

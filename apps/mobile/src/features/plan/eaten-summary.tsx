@@ -1,9 +1,10 @@
 import type { LogEntryOfType } from '@sorrel/contracts';
+import { joinDetails } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../components';
-import { formatMealSummary, formatPortion, joinDetails } from './format-plan-item';
+import { formatMealSummary, formatPortion } from './format-plan-item';
 
 /** The snapshot that she logged, which later plan versions leave unchanged. */
 export function EatenSummary({ entry }: { entry: LogEntryOfType<'food'> }): ReactElement | null {

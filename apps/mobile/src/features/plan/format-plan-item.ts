@@ -1,5 +1,5 @@
 import type { Nutrition, PlanItem } from '@sorrel/contracts';
-import { formatDuration, formatKcal, formatNumber } from '@sorrel/domain';
+import { formatDuration, formatKcal, formatNumber, joinDetails } from '@sorrel/domain';
 
 import { i18n } from '../../i18n';
 
@@ -11,10 +11,6 @@ const PORTION_SYMBOLS = new Map([
   [1.5, '1½'],
 ]);
 export const PORTION_FACTORS = [...PORTION_SYMBOLS.keys()];
-
-export function joinDetails(details: readonly (string | null | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function formatGrams(grams: number): string {
   return i18n.t('plan.meal.grams', { value: formatNumber(grams, grams < 10 ? 1 : 0) });

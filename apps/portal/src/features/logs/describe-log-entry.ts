@@ -1,7 +1,6 @@
 import type { FoodValues, LogEntry, LogType } from '@sorrel/contracts';
-import { formatEntryTime, formatNumber } from '@sorrel/domain';
+import { formatEntryTime, formatNumber, joinDetails } from '@sorrel/domain';
 
-import { joinDetails } from '../plan-editor/item-text';
 import { ROW_STYLES } from '../plan-editor/row-styles';
 import { METRIC_STYLES, type MetricStyle } from '../progress/metric-styles';
 

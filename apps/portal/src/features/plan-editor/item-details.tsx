@@ -1,15 +1,10 @@
 import { Anchor, Stack, Text, Title } from '@mantine/core';
 import type { PlanItem, Recipe } from '@sorrel/contracts';
+import { joinDetails } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 
 import { Markdown } from '../../components/markdown';
-import {
-  describeExercise,
-  describeNutrients,
-  formatCount,
-  formatList,
-  joinDetails,
-} from './item-text';
+import { describeExercise, describeNutrients, formatCount, formatList } from './item-text';
 
 // On paper, a recipe stays in one column if it fits.
 const UNBROKEN_STYLE = { breakInside: 'avoid' } as const;

@@ -1,6 +1,6 @@
 import { upperFirst } from '@mantine/hooks';
 import type { ItemContent, Nutrition } from '@sorrel/contracts';
-import { formatDuration, formatNumber } from '@sorrel/domain';
+import { formatDuration, formatNumber, joinDetails } from '@sorrel/domain';
 
 export const NUTRIENT_UNITS: Record<keyof Nutrition, string> = {
   kcal: 'kcal',
@@ -21,11 +21,6 @@ export function formatList(values: readonly string[]): string {
 /** "1 change" or "1,200 changes". */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** Joins the parts that exist with a middle dot. */
-export function joinDetails(parts: readonly (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** "520 kcal · 31 g protein", without the unknown values. */

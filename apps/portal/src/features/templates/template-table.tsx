@@ -1,7 +1,7 @@
 import { ActionIcon, Anchor, Group, Text } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
 import type { TemplateCategory, TemplateSummary } from '@sorrel/contracts';
-import { formatDate, getDateInTimeZone } from '@sorrel/domain';
+import { formatDate, getDateInTimeZone, joinDetails } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoCalendar, IoRestaurant, IoTrashOutline } from 'react-icons/io5';
@@ -12,7 +12,6 @@ import { ConfirmDialog } from '../../components/confirm-dialog';
 import { DataTable, DataTableHead } from '../../components/data-table';
 import { IconTile } from '../../components/icon-tile';
 import type { Tone } from '../../theme/tones';
-import { joinDetails } from '../plan-editor/item-text';
 import { ROW_STYLES } from '../plan-editor/row-styles';
 import { describeTemplate } from '../plan-editor/template-panel/template-categories';
 import { useIsAdmin, useSession } from '../session/use-session';

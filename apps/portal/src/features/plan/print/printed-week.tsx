@@ -1,6 +1,12 @@
 import { useWindowEvent } from '@mantine/hooks';
 import type { PlanItem } from '@sorrel/contracts';
-import { getWeekRange, hasSameContent, isDateInRange, sortPlanItems } from '@sorrel/domain';
+import {
+  getWeekRange,
+  hasSameContent,
+  isDateInRange,
+  joinDetails,
+  sortPlanItems,
+} from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 
@@ -8,7 +14,7 @@ import { usePatient } from '../../patient-detail/use-patient';
 import { useEditor } from '../../plan-editor/editor-context';
 import { listWeekItems } from '../../plan-editor/editor-weeks';
 import { ItemDetails } from '../../plan-editor/item-details';
-import { formatList, joinDetails } from '../../plan-editor/item-text';
+import { formatList } from '../../plan-editor/item-text';
 import { useSession } from '../../session/use-session';
 import type { PlanChanges } from '../plan-changes';
 import { PrintedDays } from './printed-days';

@@ -1,8 +1,8 @@
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
-import { formatNumber, groupBy } from '@sorrel/domain';
+import { formatNumber, groupBy, joinDetails } from '@sorrel/domain';
 import { memo, useState, type ReactNode } from 'react';
 
-import { formatCount, joinDetails } from '../../plan-editor/item-text';
+import { formatCount } from '../../plan-editor/item-text';
 import type { PlanChanges } from '../plan-changes';
 import { DayChanges } from './day-changes';
 import { SettingChanges } from './setting-changes';

@@ -2,6 +2,7 @@ import type { ItemContent, PlanItem } from '@sorrel/contracts';
 import {
   getPlanRow,
   hasSameContent,
+  joinDetails,
   listItemAllergens,
   matchAllergens,
   type PlanItemChange,
@@ -11,7 +12,7 @@ import { IoWarning } from 'react-icons/io5';
 
 import { Pill } from '../../../components/pill';
 import { usePatient } from '../../patient-detail/use-patient';
-import { describeItem, formatList, joinDetails } from '../../plan-editor/item-text';
+import { describeItem, formatList } from '../../plan-editor/item-text';
 import { ROW_STYLES } from '../../plan-editor/row-styles';
 import { ChangeRow, type ChangeValue } from './change-group';
 
