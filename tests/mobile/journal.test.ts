@@ -179,11 +179,32 @@ describe('leaving the editor with unsaved text', () => {
     expect(await screen.findByDisplayValue('A calmer morning')).toBeOnTheScreen();
   });
 
-  test('returns to the list after "Discard"', async () => {
+  test('removes the text after "Discard"', async () => {
     await pressControl('button', 'Discard');
+    await pressControl('button', 'New entry');
 
-    expect(await screen.findByText('Your journal is empty')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
+});
+
+test('unsaved text returns after the system terminates the app', async () => {
+  await openJournal();
+  await startEntry();
+
+  await restartApp(device);
+  await pressControl('tab', 'Journal');
+  await pressControl('button', 'New entry');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('A calmer morning');
+});
+
+test('the editor opens empty after an entry is saved', async () => {
+  await openJournal();
+  await writeEntry();
+
+  await pressControl('button', 'New entry');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
 });
 
 test('a tablet shows the newest entry beside the list until another is selected', async () => {

@@ -7,8 +7,10 @@ import { DiscardChangesSheet } from '../components';
 /** Asks before the back button, the back gesture or Android's back button leaves the screen. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
+  onDiscard,
 }: {
   hasUnsavedChanges: boolean;
+  onDiscard?: () => void;
 }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -18,6 +20,7 @@ export function UnsavedChangesGuard({
     <DiscardChangesSheet
       onDiscard={() => {
         setBlockedAction(null);
+        onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
       onCancel={() => setBlockedAction(null)}

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  Callout,
   DetailScreen,
   Footnote,
   FormTextField,
@@ -28,6 +29,7 @@ import {
 } from './journal-form-schema';
 import { MoodField } from './mood-field';
 import { SymptomsField } from './symptoms-field';
+import { useJournalDraft } from './use-journal-draft';
 import { useListedJournalEntries } from './use-listed-journal-entries';
 
 const EMPTY_FORM_VALUES: JournalFormValues = { title: '', body: '', mood: null, tags: [] };
@@ -45,11 +47,17 @@ export function JournalEditorScreen(): ReactElement {
   const [entry] = useState(() => entries.find(({ id }) => id === entryId));
   const [id] = useState(() => entry?.id ?? randomUUID());
   const [isSaved, setIsSaved] = useState(false);
+  const { restoredDraft, storeDraft } = useJournalDraft(entry?.id);
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: entry ?? EMPTY_FORM_VALUES,
+    defaultValues: restoredDraft ?? entry ?? EMPTY_FORM_VALUES,
     resolver: zodResolver(journalFormSchema),
   });
-  const bodyLength = useWatch({ control, name: 'body' }).length;
+  const [title, body, mood, tags] = useWatch({ control, name: ['title', 'body', 'mood', 'tags'] });
+  const hasUnsavedChanges = (formState.isDirty || restoredDraft !== undefined) && !isSaved;
+
+  useEffect(() => {
+    storeDraft(hasUnsavedChanges ? { title, body, mood, tags } : undefined);
+  }, [storeDraft, hasUnsavedChanges, title, body, mood, tags]);
 
   // An effect, because the guard allows leaving only after it has rendered with `isSaved`.
   useEffect(() => {
@@ -57,15 +65,13 @@ export function JournalEditorScreen(): ReactElement {
   }, [isSaved]);
 
   async function saveEntry(content: JournalContent): Promise<void> {
-    const now = clock.getNow().toISOString();
-    // An entry written while the device's clock was ahead has a createdAt in the future.
-    const createdAt = entry && entry.createdAt < now ? entry.createdAt : now;
+    const createdAt = entry?.createdAt ?? clock.getNow().toISOString();
     setIsSaved(await awaitWrite(saveJournalEntry({ ...content, id, createdAt })));
   }
 
   // The mood field cannot take focus, so only a title error scrolls it back into view.
-  function reportMissingMood({ mood, title }: FieldErrors<JournalFormValues>): void {
-    if (mood && !title) showToast({ message: t('journal.errors.moodAbove') });
+  function reportMissingMood(errors: FieldErrors<JournalFormValues>): void {
+    if (errors.mood && !errors.title) showToast({ message: t('journal.errors.moodAbove') });
   }
 
   return (
@@ -81,6 +87,7 @@ export function JournalEditorScreen(): ReactElement {
     >
       <View style={styles.fields}>
         <Footnote text={t('journal.notice')} />
+        {restoredDraft && <Callout tone="accent" message={t('journal.draftRestored')} />}
         <Controller
           control={control}
           name="mood"
@@ -98,7 +105,7 @@ export function JournalEditorScreen(): ReactElement {
           name="body"
           label={t('journal.fields.body')}
           hint={t('journal.characterCount', {
-            length: formatNumber(bodyLength),
+            length: formatNumber(body.length),
             max: formatNumber(LIMITS.journalBodyLength),
           })}
           multiline
@@ -116,7 +123,10 @@ export function JournalEditorScreen(): ReactElement {
           )}
         />
       </View>
-      <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        onDiscard={() => storeDraft(undefined)}
+      />
     </DetailScreen>
   );
 }

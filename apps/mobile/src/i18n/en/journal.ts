@@ -20,6 +20,7 @@ export const journal = {
   comments: 'From your care team',
   noComments: 'No comments yet.',
   notice: 'Your care team reads your journal. It is not for emergencies.',
+  draftRestored: 'Here’s what you were writing. It isn’t saved yet.',
   fields: {
     mood: 'How are you feeling?',
     title: 'Title',
