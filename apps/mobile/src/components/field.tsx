@@ -13,6 +13,8 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the control as invalid without the message, which its group shows at full width. */
+  isErrorHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,10 +25,12 @@ export function Field({
   isLabelHidden = false,
   hint,
   error,
+  isErrorHidden = false,
   style,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
-  useAnnouncement(error);
+  const visibleError = isErrorHidden ? undefined : error;
+  useAnnouncement(visibleError);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -36,7 +40,7 @@ export function Field({
         </Text>
       )}
       {children}
-      {error ? (
+      {visibleError ? (
         <View style={styles.error}>
           <Icon name="alert-circle" size={19} color="danger" />
           <Text
@@ -46,7 +50,7 @@ export function Field({
             color="danger"
             style={styles.errorText}
           >
-            {error}
+            {visibleError}
           </Text>
         </View>
       ) : null}

@@ -19,6 +19,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isErrorHidden,
   style,
   suffix,
   inputStyle,
@@ -29,7 +30,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field {...{ label, labelNote, isLabelHidden, hint, error, style }}>
+    <Field {...{ label, labelNote, isLabelHidden, hint, error, isErrorHidden, style }}>
       <InputFrame hasError={Boolean(error)} isFocused={isFocused}>
         <TextInput
           aria-label={label}

@@ -32,7 +32,13 @@ export function MoodField({ value, error, onChange }: MoodFieldProps): ReactElem
               style={[styles.option, { backgroundColor }]}
             >
               <MoodFace mood={mood} size={34} color={color} />
-              <CompactText variant="caption" weight="semibold" color={color}>
+              <CompactText
+                variant="caption"
+                weight="semibold"
+                color={color}
+                align="center"
+                numberOfLines={2}
+              >
                 {t(`journal.moods.${mood.name}`)}
               </CompactText>
             </Touchable>
@@ -49,6 +55,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
   },

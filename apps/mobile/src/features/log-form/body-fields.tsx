@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,17 +14,23 @@ const BODY_FIELD_NAMES = ['weight', 'waist', 'bpSys', 'bpDia'] as const;
 
 export function BodyFields({ control }: LogFormControlProps): ReactElement {
   const { t } = useTranslation();
+  const { errors } = useFormState({ control });
   const fieldProps = { control, dependentNames: BODY_FIELD_NAMES };
   return (
     <>
       <NumberField {...fieldProps} name="weight" labelNote={t('logForm.optional')} />
       <NumberField {...fieldProps} name="waist" labelNote={t('logForm.optional')} />
-      <Field label={t('logForm.bloodPressure')} labelNote={t('logForm.bloodPressureNote')}>
+      <Field
+        label={t('logForm.bloodPressure')}
+        labelNote={t('logForm.bloodPressureNote')}
+        error={(errors.bpSys ?? errors.bpDia)?.message}
+      >
         <View style={rowStyles.row}>
           <NumberField
             {...fieldProps}
             name="bpSys"
             isLabelHidden
+            isErrorHidden
             suffix={t('logForm.upper')}
             style={rowStyles.cell}
           />
@@ -34,6 +41,7 @@ export function BodyFields({ control }: LogFormControlProps): ReactElement {
             {...fieldProps}
             name="bpDia"
             isLabelHidden
+            isErrorHidden
             suffix={t('logForm.lower')}
             style={rowStyles.cell}
           />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CompactText, Icon, SegmentedControl, Touchable } from '../../components';
-import { RADIUS, useTheme } from '../../theme';
+import { RADIUS, SPACING, useLayout, useTheme } from '../../theme';
 import type { LogFormType } from './log-form-values';
 import { LOG_TYPE_ICONS } from './log-type-icons';
 import { rowStyles } from './row-styles';
@@ -19,10 +19,11 @@ interface LogTypeTabsProps {
 export function LogTypeTabs({ type, onChange }: LogTypeTabsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const selectedTab = type === 'steps' ? 'activity' : type;
   return (
     <>
-      <View role="tablist" style={rowStyles.row}>
+      <View role="tablist" style={[rowStyles.row, isNarrow && styles.narrowRow]}>
         {TABS.map((tab) => {
           const { icon, tone } = LOG_TYPE_ICONS[tab];
           const isSelected = tab === selectedTab;
@@ -40,7 +41,7 @@ export function LogTypeTabs({ type, onChange }: LogTypeTabsProps): ReactElement 
             >
               <Icon name={icon} size={24} color={isSelected ? 'onAccent' : tone} />
               <CompactText
-                variant="label"
+                variant={isNarrow ? 'caption' : 'label'}
                 weight="semibold"
                 color={isSelected ? 'onAccent' : 'textPrimary'}
               >
@@ -66,6 +67,7 @@ export function LogTypeTabs({ type, onChange }: LogTypeTabsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  narrowRow: { gap: SPACING.xs },
   tab: {
     flex: 1,
     alignItems: 'center',

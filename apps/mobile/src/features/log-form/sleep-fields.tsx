@@ -1,6 +1,6 @@
 import { formatLogValues } from '@sorrel/domain';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,19 +39,21 @@ function SleepQualityField({ control }: LogFormControlProps): ReactElement {
 export function SleepFields({ control }: LogFormControlProps): ReactElement {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
+  const { errors } = useFormState({ control });
   const { localDate } = useWatch({ control, name: 'time' });
   const importedNight = useLogEntries(localDate).find(
     (entry) => entry.type === 'sleep' && entry.source === 'health',
   );
   return (
     <>
-      <Field label={t('logForm.timeAsleep')}>
+      <Field label={t('logForm.timeAsleep')} error={errors.sleepHours?.message}>
         <View style={rowStyles.row}>
           <FormTextField
             control={control}
             name="sleepHours"
             label={t('logForm.fields.sleepHours')}
             isLabelHidden
+            isErrorHidden
             suffix="h"
             inputMode="decimal"
             style={rowStyles.cell}

@@ -48,8 +48,8 @@ export const logForm = {
     stepCount: 'Enter between {{min}} and {{max}} {{unit}}.',
     weight: 'Enter a weight between {{min}} and {{max}} {{unit}}.',
     waist: 'Enter a waist between {{min}} and {{max}} {{unit}}.',
-    bpSys: 'Enter between {{min}} and {{max}} {{unit}}.',
-    bpDia: 'Enter between {{min}} and {{max}} {{unit}}.',
+    bpSys: 'Enter an upper number between {{min}} and {{max}} {{unit}}.',
+    bpDia: 'Enter a lower number between {{min}} and {{max}} {{unit}}.',
     water: 'Enter an amount between {{min}} and {{max}} {{unit}}.',
   },
   errors: {
