@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@sorrel/domain';
 import { beforeEach, expect, test } from 'vitest';
 
+import { FAILED_SIGN_IN_DURATION_MS } from '../../apps/api/src/modules/auth/auth.service';
 import { createProxyHeaders } from '../support/test-clinic';
 import { startTestApp } from './support/test-app';
 
@@ -43,6 +44,15 @@ test('an unknown address and a wrong code get the same response', async () => {
     ...unknownResponse.body,
     requestId: expect.any(String),
   });
+});
+
+test('a failed sign-in takes the minimum duration for an unknown address too', async () => {
+  const startTimeMs = performance.now();
+
+  await signIn({ email: 'unknown@example.com', code: 'AAAAAAAA' });
+
+  // A timer may fire slightly early, because the event loop caches its clock.
+  expect(performance.now() - startTimeMs).toBeGreaterThan(0.9 * FAILED_SIGN_IN_DURATION_MS);
 });
 
 test('an invitation code signs the patient in', async () => {

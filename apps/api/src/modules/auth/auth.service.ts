@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { Inject, Injectable } from '@nestjs/common';
 import type { CodeSignIn, PasskeySignIn } from '@sorrel/contracts';
 import { MINUTE_MS } from '@sorrel/domain';
@@ -15,6 +17,8 @@ import { lockAccount } from './lock-account';
 import { SignInCodesService } from './sign-in-codes.service';
 
 const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+/** A known address costs more queries, so every failure is delayed to the same duration. */
+export const FAILED_SIGN_IN_DURATION_MS = 200;
 
 @Injectable()
 export class AuthService {
@@ -35,6 +39,7 @@ export class AuthService {
 
   /** Returns the session token. */
   async signInWithCode(accountType: AccountType, { email, code }: CodeSignIn): Promise<string> {
+    const failureDelay = setTimeout(FAILED_SIGN_IN_DURATION_MS);
     const token = await this.database.transaction(async (transaction) => {
       const account = await lockAccount(
         transaction,
@@ -48,10 +53,10 @@ export class AuthService {
         ? this.sessionsService.createSession(transaction, accountType, account.id)
         : null;
     });
+    if (token) return token;
+    await failureDelay;
     // Thrown after the commit, because a rollback would discard the failed attempt.
-    if (!token)
-      throw new ApiException('sign_in_failed', 'email and code do not match a valid code');
-    return token;
+    throw new ApiException('sign_in_failed', 'email and code do not match a valid code');
   }
 
   /** Returns the session token. */
