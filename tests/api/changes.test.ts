@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@sorrel/domain';
-import pg from 'pg';
 import { beforeEach, expect, test } from 'vitest';
 
 import {
@@ -11,7 +10,6 @@ import {
   getClinicDate,
   publishPlan,
 } from '../support/builders';
-import { waitUntil } from '../support/wait-until';
 import { startTestApp } from './support/test-app';
 
 const app = await startTestApp();
@@ -23,15 +21,6 @@ beforeEach(async () => {
 
 function logWater(now = new Date()) {
   return patient.api.putLogEntry(randomUUID(), buildLogEntry({}, now));
-}
-
-function waitForBlockedQueries(expectedCount) {
-  return waitUntil(`${expectedCount} queries wait for a lock`, async () => {
-    const rows = await app.database.queryRows(
-      "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
-    return rows.length === expectedCount;
-  });
 }
 
 test('a pull with the current cursor returns only the profile', async () => {
@@ -117,16 +106,14 @@ test('a page does not split the rows of one write', async () => {
 
 test('a pull during an open write transaction skips no row', async () => {
   // The table lock suspends the journal write after it has taken its sequence value.
-  const lockingClient = new pg.Client(app.database.url);
-  await lockingClient.connect();
-  await lockingClient.query('begin; lock table journal_entries in share mode');
+  const unlockTable = await app.database.lockTable('journal_entries');
   const openWrite = patient.api.putJournalEntry(randomUUID(), buildJournalEntry());
-  await waitForBlockedQueries(1);
+  await app.database.waitForBlockedQueries(1);
   const laterWrite = logWater();
-  await waitForBlockedQueries(2);
+  await app.database.waitForBlockedQueries(2);
 
   const { cursor } = await patient.api.getChanges({});
-  await lockingClient.end();
+  await unlockTable();
 
   const expectedChanges = { journalEntries: [await openWrite], logEntries: [await laterWrite] };
   expect(await patient.api.getChanges({ cursor })).toMatchObject(expectedChanges);

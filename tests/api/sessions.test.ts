@@ -65,6 +65,33 @@ test("sign-out deletes the session's device token", async () => {
   expect(await app.database.queryRows('select * from device_tokens')).toEqual([]);
 });
 
+test('a device token that arrives during sign-out is rejected as an ended session', async () => {
+  const patient = await app.createPatient();
+  const unlockTable = await app.database.lockTable('device_tokens');
+  const signOutRequest = patient.api.signOut();
+  await app.database.waitForBlockedQueries(1);
+  const registration = patient.api.registerDeviceToken({ token: 'device-2', platform: 'ios' });
+  await app.database.waitForBlockedQueries(2);
+
+  const results = Promise.allSettled([signOutRequest, registration]);
+  await unlockTable();
+
+  expect(await results).toMatchObject([
+    { status: 'fulfilled' },
+    { status: 'rejected', reason: { reason: 'session_expired' } },
+  ]);
+});
+
+test("a sign-in turns off the health types of the patient's expired session", async () => {
+  const patient = await app.createPatient();
+  await patient.api.putHealthConsent('steps', { granted: true });
+  app.clock.advanceBy(90 * DAY_MS);
+
+  const { api } = await app.signInPatient(patient.email);
+
+  expect((await api.getProfile()).healthConsents.filter(({ granted }) => granted)).toEqual([]);
+});
+
 test('the staff cookie is HttpOnly, Secure and SameSite=Strict', async () => {
   const { email, api } = await app.createStaff();
   await api.requestCode({ email });

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
 import { connectToPostgres, getDevDatabaseUrl } from '../../dev/server/dev-database';
+import { waitUntil } from './wait-until';
 
 async function runMaintenanceQuery(text, values = []) {
   const client = await connectToPostgres(getDevDatabaseUrl());
@@ -19,18 +20,35 @@ export async function createTestDatabase(templateName = 'template0') {
   url.pathname = name;
   await runMaintenanceQuery(`create database ${name} template ${templateName}`);
 
+  async function queryRows(text, values = []) {
+    const client = new pg.Client(url.href);
+    await client.connect();
+    try {
+      return (await client.query(text, values)).rows;
+    } finally {
+      await client.end();
+    }
+  }
+
   return {
     name,
     url: url.href,
-    async queryRows(text, values = []) {
+    queryRows,
+    /** Blocks writes to the table until the returned function is called. */
+    async lockTable(tableName) {
       const client = new pg.Client(url.href);
       await client.connect();
-      try {
-        return (await client.query(text, values)).rows;
-      } finally {
-        await client.end();
-      }
+      await client.query(`begin; lock table ${tableName} in share mode`);
+      return () => client.end();
     },
+    waitForBlockedQueries: (expectedCount) =>
+      waitUntil(`${expectedCount} queries wait for a lock`, async () => {
+        const rows = await queryRows(
+          "select pid from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'",
+          [name],
+        );
+        return rows.length === expectedCount;
+      }),
     terminateConnections: () =>
       runMaintenanceQuery(
         'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1',

@@ -15,6 +15,7 @@ import { DATABASE, type Database } from '../../database/database';
 import { lockPatientRow, updatePatientRow } from '../patients/patient-rows';
 import type { StoredHealthConsent } from '../patients/patients.table';
 import { toHealthConsent } from '../profile/to-profile';
+import { lockPatientSession } from '../sessions/lock-patient-session';
 import type { PatientPrincipal } from '../sessions/principals';
 import { parseHealthImport } from './parse-health-import';
 import { storeImportedEntries } from './store-imported-entries';
@@ -38,7 +39,7 @@ export class HealthService {
     { granted }: HealthConsentInput,
   ): Promise<HealthConsent> {
     return this.database.transaction(async (transaction) => {
-      const { id, healthConsents } = await lockPatientRow(transaction, principal.patient.id);
+      const { id, healthConsents } = await lockPatientSession(transaction, principal);
       const sessionId = granted ? principal.sessionId : null;
       const storedConsent = healthConsents[type];
       // Another session reads another health store, so its import starts as a first sync.

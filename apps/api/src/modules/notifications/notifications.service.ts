@@ -10,6 +10,7 @@ import { BackgroundTasks } from '../../common/background-tasks';
 import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { DATABASE, type Database } from '../../database/database';
 import type { PatientRow } from '../patients/patients.table';
+import { lockPatientSession } from '../sessions/lock-patient-session';
 import type { PatientPrincipal } from '../sessions/principals';
 import { deviceTokens } from './device-tokens.table';
 import { PUSH_SENDER, type PushSender } from './push-sender';
@@ -35,9 +36,10 @@ export class NotificationsService {
 
   /** A session has one token, and a token belongs to the session that registered it last. */
   async registerDeviceToken(
-    { patient, sessionId }: PatientPrincipal,
+    principal: PatientPrincipal,
     { token, platform }: DeviceTokenInput,
   ): Promise<void> {
+    const { patient, sessionId } = principal;
     const row = {
       token,
       platform,
@@ -46,6 +48,7 @@ export class NotificationsService {
       updatedAt: getTimestamp(this.clock),
     };
     await this.database.transaction(async (transaction) => {
+      await lockPatientSession(transaction, principal);
       await transaction.delete(deviceTokens).where(eq(deviceTokens.sessionId, sessionId));
       await transaction
         .insert(deviceTokens)

@@ -22,3 +22,9 @@ export function assertDisclaimerAccepted({ patient }: PatientPrincipal): void {
     throw new ApiException('disclaimer_required', 'The patient has not accepted the disclaimer');
   }
 }
+
+export function assertNotDeactivated(patient: PatientRow): void {
+  if (patient.status === 'inactive') {
+    throw new ApiException('not_patient', "The patient's status is inactive");
+  }
+}

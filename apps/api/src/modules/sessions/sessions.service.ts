@@ -12,7 +12,12 @@ import { revokeHealthConsents } from '../health/revoke-health-consents';
 import { patients } from '../patients/patients.table';
 import { publishEvent } from '../realtime/server-events';
 import { staffMembers } from '../staff/staff.table';
-import type { AccountType, PatientPrincipal, StaffPrincipal } from './principals';
+import {
+  assertNotDeactivated,
+  type AccountType,
+  type PatientPrincipal,
+  type StaffPrincipal,
+} from './principals';
 import { sessions } from './sessions.table';
 
 export const SESSION_LIFETIME_MS: Record<AccountType, number> = {
@@ -76,11 +81,15 @@ export class SessionsService {
   ): Promise<string> {
     const token = randomBytes(32).toString('base64url');
     const expiresAt = getTimestamp(this.clock, SESSION_LIFETIME_MS[accountType]);
-    await transaction
+    const expiredSessions = await transaction
       .delete(sessions)
       .where(
         and(eq(sessions.accountId, accountId), lte(sessions.expiresAt, getTimestamp(this.clock))),
-      );
+      )
+      .returning({ id: sessions.id });
+    if (accountType === 'patient') {
+      for (const { id } of expiredSessions) await revokeHealthConsents(transaction, accountId, id);
+    }
     await transaction
       .insert(sessions)
       .values({ accountId, tokenHash: hashToken(token), expiresAt });
@@ -93,9 +102,7 @@ export class SessionsService {
       now: getTimestamp(this.clock),
     });
     if (!session) throw createExpiredException();
-    if (session.patient.status === 'inactive') {
-      throw new ApiException('not_patient', "The patient's status is inactive");
-    }
+    assertNotDeactivated(session.patient);
     // Use extends the session. Writing at most once a day keeps most requests read-only.
     if (session.expiresAt < getTimestamp(this.clock, SESSION_LIFETIME_MS.patient - DAY_MS)) {
       await this.database
