@@ -111,6 +111,7 @@ test.each([
   [{ type: 'body', values: { bpSys: 80, bpDia: 120 } }, { 'values.bpSys': 'not_above_diastolic' }],
   [{ type: 'food', values: { name: 'Soup', kcal: 5_001 } }, { 'values.kcal': 'too_big' }],
   [{ at: '2027-01-20T17:05:01Z' }, { at: 'future_time' }],
+  [{ at: '1900-01-01T00:00:00+05:00' }, { at: 'invalid_format' }],
   [{ updatedAt: '2027-01-20T17:05:01Z' }, { updatedAt: 'clock_ahead' }],
   [{ source: 'health' }, { source: 'read_only' }],
   [{ note: '\ud83d' }, { note: 'invalid_character' }],

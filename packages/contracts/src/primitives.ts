@@ -60,8 +60,8 @@ export type CalendarDate = z.infer<typeof calendarDateSchema>;
 /** An instant, normalized to UTC with milliseconds so that values compare correctly as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(SUPPORTED_YEAR_PATTERN)
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(SUPPORTED_YEAR_PATTERN);
 export type Timestamp = z.infer<typeof timestampSchema>;
 
 function isIanaTimeZone(timeZone: string): boolean {
