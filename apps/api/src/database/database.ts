@@ -6,6 +6,7 @@ import { describeError, type Logger } from '../common/logger';
 
 export const DATABASE = Symbol('Database');
 export const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -17,6 +18,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Otherwise an instance whose host fails during a transaction keeps a patient's lock for hours.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Dates and timestamps are read as text, so their format must not follow server settings.
     options: '-c TimeZone=UTC -c DateStyle=ISO',
   });
@@ -29,10 +32,10 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 
   const database = drizzle({ client: pool, casing: 'snake_case' });
   // Drizzle never releases a pooled client whose BEGIN fails, so outages would exhaust the pool.
-  database.transaction = async (runQueries) => {
+  database.transaction = async (runQueries, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, casing: 'snake_case' }).transaction(runQueries);
+      return await drizzle({ client, casing: 'snake_case' }).transaction(runQueries, config);
     } finally {
       client.release();
     }
