@@ -1,26 +1,14 @@
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
-import { LOOPBACK_ADDRESS } from './dev-settings';
 import { SetupError } from './setup-error';
 
 const POLL_INTERVAL_MS = 200;
 
-export async function assertPortIsFree(serviceName: string, port: number): Promise<void> {
-  const server = createServer().listen(port, LOOPBACK_ADDRESS);
-  try {
-    await once(server, 'listening');
-  } catch {
-    throw new SetupError(
-      `Port ${port} (${serviceName}) is in use. Stop the process that listens on it, or set DEV_PORT to the first of five free ports.`,
-    );
-  }
-  await once(server.close(), 'close');
-}
-
+/** Connects as a browser would. Binding 127.0.0.1 can succeed beside a listener on `::1` or `::`. */
 async function isPortListening(port: number): Promise<boolean> {
-  const socket = connect(port, LOOPBACK_ADDRESS);
+  const socket = connect(port, 'localhost');
   try {
     await once(socket, 'connect');
     return true;
@@ -28,6 +16,14 @@ async function isPortListening(port: number): Promise<boolean> {
     return false;
   } finally {
     socket.destroy();
+  }
+}
+
+export async function assertPortIsFree(serviceName: string, port: number): Promise<void> {
+  if (await isPortListening(port)) {
+    throw new SetupError(
+      `Port ${port} (${serviceName}) is in use. Stop the process that listens on it, or set DEV_PORT to the first of five free ports.`,
+    );
   }
 }
 
