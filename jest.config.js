@@ -21,9 +21,9 @@ function createProject(platform, { watchPlugins, ...preset }) {
       // The package's `react-native` entry, which Metro uses and Jest ignores.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
-    // @formatjs ships ES modules, and @gorhom has worklets that Babel must compile.
+    // @noble ships ES modules, and @gorhom has worklets that Babel must compile.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('|expo|', '|expo|@formatjs|@gorhom|'),
+      pattern.replace('|expo|', '|expo|@noble|@gorhom|'),
     ),
     transform: {
       ...preset.transform,

@@ -97,6 +97,7 @@ const config: ExpoConfig = {
     // Its backup rules also cover device-to-device transfer, which allowBackup does not.
     'expo-secure-store',
     ['expo-dev-client', { addGeneratedScheme: false }],
+    './plugins/with-release-source-map',
     './plugins/with-unused-permissions-blocked',
     './plugins/with-recents-screenshot-disabled',
     ['./plugins/with-async-storage-size', { sizeMb: 200 }],

@@ -1,6 +1,6 @@
-import { p256 } from '@noble/curves/nist';
-import { sha256 } from '@noble/hashes/sha2';
-import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { p256 } from '@noble/curves/nist.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad as base64url } from '@scure/base';
 
 // Authenticator data flags, from the WebAuthn specification.
@@ -87,11 +87,11 @@ export function createSoftwareAuthenticator(origin: string): SoftwareAuthenticat
     getCredential({ challenge, rpId }) {
       const authenticatorData = createAuthenticatorData(rpId, USER_PRESENT_AND_VERIFIED);
       const clientData = createClientData('webauthn.get', challenge);
-      const digest = sha256(concatBytes(authenticatorData, sha256(clientData)));
+      const signedData = concatBytes(authenticatorData, sha256(clientData));
       const response = {
         clientDataJSON: base64url.encode(clientData),
         authenticatorData: base64url.encode(authenticatorData),
-        signature: base64url.encode(p256.sign(digest, secretKey).toBytes('der')),
+        signature: base64url.encode(p256.sign(signedData, secretKey, { format: 'der' })),
       };
       return { id, rawId: id, type: 'public-key', response };
     },

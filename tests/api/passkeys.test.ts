@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@sorrel/domain';
 import supertest from 'supertest';
 import { beforeEach, expect, test } from 'vitest';
 
-import { createSoftwareAuthenticator } from '../support/software-authenticator';
+import { createSoftwareAuthenticator } from '../../dev/fakes/software-authenticator';
 import { createUniqueEmail } from '../support/test-clinic';
 import { startTestApp } from './support/test-app';
 

@@ -46,7 +46,7 @@ export function Field({
           <Text
             role="alert"
             variant="label"
-            weight="medium"
+            weight="semibold"
             color="danger"
             style={styles.errorText}
           >

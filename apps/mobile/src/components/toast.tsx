@@ -45,7 +45,7 @@ export function Toast({
         ]}
       >
         {isError && <Icon name="alert-circle" color="surface" />}
-        <Text role="alert" variant="label" weight="medium" color="surface" style={styles.message}>
+        <Text role="alert" variant="label" color="surface" style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -56,7 +56,7 @@ export function Toast({
             }}
             style={styles.action}
           >
-            <Text variant="label" weight="bold" color="accentMuted">
+            <Text variant="label" weight="semibold" color="accentMuted">
               {action.label}
             </Text>
           </Touchable>

@@ -1,6 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs to select plural forms.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -43,7 +43,7 @@ export function TabBarItem({
           >
             <Text
               variant="caption"
-              weight="bold"
+              weight="semibold"
               color="onAccent"
               allowFontScaling={false}
               style={styles.badgeText}
@@ -53,7 +53,7 @@ export function TabBarItem({
           </View>
         )}
       </View>
-      <CompactText variant="caption" weight={isSelected ? 'semibold' : 'medium'} color={color}>
+      <CompactText variant="caption" weight={isSelected ? 'semibold' : 'regular'} color={color}>
         {label}
       </CompactText>
     </Touchable>

@@ -5,7 +5,6 @@ import { runSystemPrompt } from '../system-prompt';
 import { PasskeyError, type PasskeyErrorReason, type Passkeys } from './passkeys';
 
 type CreationOptions = Parameters<typeof create>[0];
-type RequestOptions = Parameters<typeof get>[0];
 
 /** iOS names the cause in `code`. Android has one code per method, and names it in `message`. */
 function getErrorReason(error: unknown): PasskeyErrorReason {
@@ -40,5 +39,5 @@ function getDeviceName(): string {
 export const nativePasskeys: Passkeys = {
   deviceName: getDeviceName(),
   createCredential: (options) => requestCredential(() => create(options as CreationOptions)),
-  getCredential: (options) => requestCredential(() => get(options as RequestOptions)),
+  getCredential: (options) => requestCredential(() => get(options)),
 };

@@ -37,7 +37,7 @@ export function WelcomeScreen(): ReactElement {
           <Text role="heading" variant="display" color="accent" style={styles.appName}>
             {t('common.appName')}
           </Text>
-          <Text variant="heading" weight="medium" align="center">
+          <Text variant="heading" weight="regular" align="center">
             {t('auth.welcome.tagline')}
           </Text>
         </View>

@@ -30,10 +30,8 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
             { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors[`${tone}Muted`] },
           ]}
         >
-          <Text variant="heading" weight="bold">
-            {value ?? '–'}
-          </Text>
-          <Text variant="label" weight="medium" color={tone}>
+          <Text variant="heading">{value ?? '–'}</Text>
+          <Text variant="label" weight="semibold" color={tone}>
             {label}
           </Text>
         </View>

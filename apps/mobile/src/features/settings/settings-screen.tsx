@@ -56,7 +56,6 @@ export function SettingsScreen(): ReactElement {
           <AppLockRow />
           <ListRow
             icon="key"
-            tone="sleep"
             title={t('passkeys.title')}
             subtitle={t('passkeys.summary')}
             onPress={() => openDetail('/settings/passkeys')}

@@ -47,7 +47,6 @@ export function ShoppingRow({
         </View>
         <Text
           color={isChecked ? 'textSecondary' : 'textPrimary'}
-          weight={isChecked ? 'regular' : 'medium'}
           style={[styles.name, isChecked && styles.checkedName]}
         >
           {line.name}

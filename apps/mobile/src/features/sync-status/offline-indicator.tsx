@@ -24,7 +24,7 @@ export function OfflineIndicator(): ReactElement | null {
         role="status"
         aria-live="polite"
         variant="small"
-        weight="medium"
+        weight="semibold"
         color="warning"
         style={styles.message}
       >

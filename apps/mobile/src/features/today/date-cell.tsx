@@ -33,11 +33,7 @@ export function DateCell({ date, isSelected, isDisabled, onPress }: DateCellProp
       style={styles.target}
     >
       <View style={[styles.cell, cellColors]}>
-        <CompactText
-          variant="small"
-          weight="medium"
-          color={isSelected ? 'onAccent' : 'textSecondary'}
-        >
+        <CompactText variant="small" color={isSelected ? 'onAccent' : 'textSecondary'}>
           {formatDate(date, 'weekday')}
         </CompactText>
         <CompactText weight="semibold" color={isSelected ? 'onAccent' : 'textPrimary'}>

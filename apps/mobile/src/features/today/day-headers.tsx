@@ -28,7 +28,7 @@ export function ExpandedHeader(props: DayHeaderProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.titles}>
-        <CompactText variant="label" weight="medium" color="textSecondary">
+        <CompactText variant="label" color="textSecondary">
           {formatDate(props.date, dayName ? 'long' : 'longWeekday')}
         </CompactText>
         <CompactText role="heading" variant={isNarrow ? 'title' : 'display'}>
@@ -55,9 +55,7 @@ export function CollapsedHeader(props: DayHeaderProps): ReactElement {
       <GradientBackground />
       <View style={[columnStyle, styles.row]}>
         <View style={[styles.titles, styles.inlineTitles]}>
-          <CompactText variant="heading" weight="bold">
-            {dayName ?? shortDate}
-          </CompactText>
+          <CompactText variant="heading">{dayName ?? shortDate}</CompactText>
           {dayName && (
             <CompactText variant="label" color="textSecondary" style={styles.inlineDate}>
               {shortDate}

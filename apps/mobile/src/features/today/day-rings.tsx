@@ -66,7 +66,7 @@ export function DayRings({ date }: { date: CalendarDate }): ReactElement | null 
               tone={tone}
               icon={icon}
             />
-            <CompactText weight="bold">{value}</CompactText>
+            <CompactText weight="semibold">{value}</CompactText>
             <CompactText variant="label" color="textSecondary">
               {t('today.rings.target', { target })}
             </CompactText>
