@@ -1,9 +1,6 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-// jest-expo imitates Expo Go, where expo-notifications refuses to load on Android.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-
 // These libraries require a native module that jest-expo does not provide.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,6 +9,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-passkeys', () => ({}));
 
 test('the production entry point renders Welcome with the native adapters', async () => {

@@ -1,5 +1,7 @@
 // What jest-expo leaves out of a phone. Libraries behind an adapter are not mocked here.
 
+import './hermes-globals';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
