@@ -89,6 +89,18 @@ describe('with full storage', () => {
     expect(listNotes()).toEqual(['Unsent']);
   });
 
+  test('a failed save is not sent later when the storage retains its value, as on iOS', async () => {
+    vi.spyOn(device.cacheStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+      device.cacheStorage.items.set(key, value);
+      throw new Error('Failed to write manifest file.');
+    });
+
+    await expect(device.actions.saveLogEntry(buildLogDraft())).rejects.toThrow('manifest');
+    await device.restart();
+
+    expect(device.listLogEntries()).toEqual([]);
+  });
+
   test('a sent record that could not be cached is still shown after an offline restart', async () => {
     device.network.setOnline(false);
     await device.actions.saveLogEntry(buildLogDraft({ note: 'Sent' }));

@@ -29,12 +29,28 @@ export function createWriteQueue(store: PatientStore, storage: PatientStorage): 
     return !store.getState().writes.includes(write);
   }
 
+  async function restoreRow(recordId: string): Promise<void> {
+    const write = store.getState().writes.find(({ record }) => record.id === recordId);
+    if (write) await storage.writeRow('queue', recordId, write);
+    else await storage.removeRows('queue', [recordId]);
+  }
+
+  async function persistWrite(write: QueuedWrite): Promise<void> {
+    try {
+      await storage.writeRow('queue', write.record.id, write);
+    } catch (error) {
+      // On iOS, AsyncStorage keeps a failed value in memory and persists it with the next write.
+      await ignoreError(restoreRow(write.record.id));
+      throw error;
+    }
+  }
+
   return {
     enqueueWrite: (createWrite) =>
       runExclusive(async () => {
         const sequence = (store.getState().writes.at(-1)?.sequence ?? 0) + 1;
         const write = { ...createWrite(), sequence, rejection: null };
-        await storage.writeRow('queue', write.record.id, write);
+        await persistWrite(write);
         store.setState(({ unreadableRecordIds }) => ({
           writes: [...getOtherWrites(write.record.id), write],
           unreadableRecordIds: unreadableRecordIds.filter((id) => id !== write.record.id),
