@@ -44,6 +44,26 @@ test('a comment sends a push without entry or comment text', async () => {
   });
 });
 
+test('repeating a comment id returns the stored comment and sends no second push', async () => {
+  const input = { id: randomUUID(), body: 'Try a cooler room.' };
+  const comment = await admin.api.createJournalComment(patient.id, entry.id, input);
+
+  expect(await admin.api.createJournalComment(patient.id, entry.id, input)).toEqual(comment);
+
+  await app.waitForBackgroundTasks();
+  expect(app.pushSender.sentPushes.filter(({ ownerId }) => ownerId === patient.id)).toHaveLength(1);
+});
+
+test("the id of another patient's comment does not return that comment", async () => {
+  const { id } = await createComment();
+  const otherPatient = await app.createPatient();
+  await otherPatient.api.putJournalEntry(entry.id, buildJournalEntry());
+
+  await expect(
+    admin.api.createJournalComment(otherPatient.id, entry.id, { id, body: 'Thank you' }),
+  ).rejects.toMatchObject({ fieldErrors: { id: 'invalid_value' } });
+});
+
 test("a removed staff member's comment keeps her name", async () => {
   const coach = await app.createStaff({ name: 'Elena Brooks', role: 'coach' });
   await admin.api.putCareTeam(patient.id, { staffIds: [coach.id] });

@@ -56,18 +56,25 @@ test('a sent comment moves from the box to the list', async ({ page, staff, pati
   await expect(page.getByRole('textbox')).toHaveValue('');
 });
 
-test('a failed comment keeps its text for a retry', async ({ page, context, patient }) => {
+test('a comment that is retried after a lost response is listed once', async ({
+  page,
+  patient,
+}) => {
   await addJournalEntry(patient);
   await page.goto(`/patients/${patient.id}/journal`);
-  await expect(page.getByRole('article')).toBeVisible();
-  await context.setOffline(true);
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route('**/comments', dropResponse, { times: 1 });
   await sendComment(page, COMMENT);
   await expect(page.getByRole('article').getByRole('alert')).toContainText('Can’t reach Sorrel');
+  await expect(page.getByRole('textbox')).toHaveValue(COMMENT);
 
-  await context.setOffline(false);
   await page.getByRole('button', { name: 'Send' }).click();
 
-  await expect(getComments(page)).toContainText(COMMENT);
+  await expect(page.getByRole('textbox')).toHaveValue('');
+  await expect(getComments(page)).toHaveCount(1);
 });
 
 test('an unsent comment survives a visit to another tab', async ({ page, patient }) => {

@@ -12,7 +12,11 @@ import {
   timestampSchema,
 } from './primitives';
 
-export const journalCommentInputSchema = z.object({ body: noteSchema.min(1) });
+export const journalCommentInputSchema = z.object({
+  /** A request that repeats an id returns the stored comment. The default is a new id. */
+  id: idSchema.optional(),
+  body: noteSchema.min(1),
+});
 export type JournalCommentInput = z.infer<typeof journalCommentInputSchema>;
 
 export const journalCommentSchema = journalCommentInputSchema.extend({

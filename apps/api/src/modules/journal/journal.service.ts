@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Inject, Injectable } from '@nestjs/common';
 import type {
   JournalComment,
@@ -20,8 +22,9 @@ import { PatientAccessService } from '../access/patient-access.service';
 import { NotificationsService } from '../notifications/notifications.service';
 import { incrementChangeSequence } from '../patients/patient-rows';
 import { publishEvent } from '../realtime/server-events';
-import { journalComments, journalEntries } from './journal.table';
-import { commentColumns, loadJournalEntries } from './load-journal-entries';
+import { insertComment } from './insert-comment';
+import { journalEntries } from './journal.table';
+import { loadJournalEntries } from './load-journal-entries';
 
 const PAGE_SIZE = 20;
 
@@ -93,7 +96,7 @@ export class JournalService {
     staff: Staff,
     patientId: string,
     entryId: string,
-    { body }: JournalCommentInput,
+    { id = randomUUID(), body }: JournalCommentInput,
   ): Promise<JournalComment> {
     const result = await this.accessService.runTransaction(
       staff,
@@ -107,21 +110,19 @@ export class JournalService {
           .where(and(createEntryFilter(patientId, entryId), isNull(journalEntries.deletedAt)));
         if (rowCount === 0)
           throw new ApiException('not_found', `No journal entry has id ${entryId}`);
-        const comments = await transaction
-          .insert(journalComments)
-          .values({
-            patientId,
-            entryId,
-            staffId: staff.id,
-            body,
-            createdAt: getTimestamp(this.clock),
-          })
-          .returning(commentColumns);
+        const { comment, isNew } = await insertComment(transaction, {
+          id,
+          patientId,
+          entryId,
+          staffId: staff.id,
+          body,
+          createdAt: getTimestamp(this.clock),
+        });
         await publishEvent(transaction, { type: 'patient.changed', patientId });
-        return { patient, comment: getFirstRow(comments) };
+        return { patient, comment, isNew };
       },
     );
-    this.notificationsService.notifyPatient(result.patient, 'comment');
+    if (result.isNew) this.notificationsService.notifyPatient(result.patient, 'comment');
     return { ...result.comment, staffName: staff.name };
   }
 }

@@ -1,5 +1,9 @@
 import { Button, Group, Textarea } from '@mantine/core';
-import { journalCommentInputSchema, type JournalEntry } from '@sorrel/contracts';
+import {
+  journalCommentInputSchema,
+  type JournalCommentInput,
+  type JournalEntry,
+} from '@sorrel/contracts';
 import { useRef, type ReactNode } from 'react';
 import { useBeforeUnload } from 'react-router';
 
@@ -10,7 +14,7 @@ import { usePatient } from '../patient-detail/use-patient';
 import { usePatientFirstName } from '../plan/use-patient-first-name';
 
 // Unsent text outlives the form, so that staff can check another tab while writing.
-const unsentBodies = new Map<string, string>();
+const unsentComments = new Map<string, JournalCommentInput>();
 
 export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
   const patient = usePatient();
@@ -20,18 +24,21 @@ export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
   const createComment = useCreateCommentMutation(patient.id, entry.id);
   const form = useSchemaForm({
     schema: journalCommentInputSchema,
-    initialValues: { body: unsentBodies.get(draftKey) ?? '' },
-    onSubmit: async (comment) => {
+    initialValues: { body: unsentComments.get(draftKey)?.body ?? '' },
+    onSubmit: async ({ body }) => {
       // The button is disabled while it submits, which would drop the keyboard focus.
       inputRef.current?.focus();
-      await createComment.mutateAsync(comment);
-      unsentBodies.delete(draftKey);
+      await createComment.mutateAsync({ id: unsentComments.get(draftKey)?.id, body });
+      unsentComments.delete(draftKey);
       form.setValues({ body: '' });
     },
   });
   const hasText = form.values.body !== '';
 
-  form.watch('body', ({ value }) => unsentBodies.set(draftKey, value));
+  // The id changes only with the text, so a retry after a lost response adds no second comment.
+  form.watch('body', ({ value }) =>
+    unsentComments.set(draftKey, { id: crypto.randomUUID(), body: value }),
+  );
   useBeforeUnload((event) => {
     if (hasText) event.preventDefault();
   });
