@@ -1,5 +1,6 @@
 export * from './day-summaries';
 export * from './day-totals';
+export * from './is-imported-day-total';
 export * from './log-entry-order';
 export * from './log-value-formats';
 export * from './metric-series';

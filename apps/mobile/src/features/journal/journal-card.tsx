@@ -44,7 +44,7 @@ export function JournalCard({ entry, isSelected, onPress }: JournalCardProps): R
           </View>
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </View>
-        {body ? <Text numberOfLines={2}>{body}</Text> : null}
+        {body ? <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text> : null}
         {hasPills && (
           <View style={styles.pills}>
             <SyncBadge recordId={id} />

@@ -1,4 +1,5 @@
 import type { LogEntry } from '@sorrel/contracts';
+import { formatDate } from '@sorrel/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,11 +31,19 @@ export function LogEntrySheet({ target, onClose, onDelete }: LogEntrySheetProps)
   );
   const hasUnsavedInput = Object.keys(formState.dirtyFields).some((name) => name !== 'type');
 
+  /** An entry of another date is not in the list behind the sheet, so its date is named. */
+  function getSavedMessage({ localDate }: LogEntry): string {
+    const listDate = target.entry ? target.entry.localDate : target.date;
+    return localDate === listDate
+      ? t('logForm.saved')
+      : t('logForm.savedForDate', { date: formatDate(localDate, 'short') });
+  }
+
   async function saveEntry(entry: LogEntry): Promise<void> {
     if (!(await awaitWrite(saveLogEntry(entry)))) return;
     // Save covers one tab, so text on another tab keeps the sheet open instead of being lost.
     const remainingValues = getRemainingFormValues(getValues(), entry.type, randomUUID());
-    showToast({ message: t(remainingValues ? 'logForm.otherTabUnsaved' : 'logForm.saved') });
+    showToast({ message: remainingValues ? t('logForm.otherTabUnsaved') : getSavedMessage(entry) });
     if (remainingValues) reset(remainingValues, { keepDefaultValues: true });
     else onClose();
   }

@@ -1,5 +1,11 @@
-import type { CalendarDate, LogEntry, LogType } from '@sorrel/contracts';
-import { formatDate, formatEntryTime, formatLogValues, joinDetails } from '@sorrel/domain';
+import type { CalendarDate, LogEntry } from '@sorrel/contracts';
+import {
+  formatDate,
+  formatEntryTime,
+  formatLogValues,
+  isImportedDayTotal,
+  joinDetails,
+} from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,9 +17,6 @@ import { LOG_TYPE_ICONS } from '../log-form/log-type-icons';
 import { SyncBadge } from '../sync-status/sync-badge';
 import { getEntryTitle } from './get-entry-title';
 
-/** Imported as one total per day, whose time of day has no meaning. */
-const DAILY_IMPORT_TYPES: readonly LogType[] = ['steps', 'active_energy'];
-
 interface LogEntrySummaryProps {
   entry: LogEntry;
   /** The date of the surrounding list. An entry of another date shows its own. */
@@ -24,11 +27,10 @@ export function LogEntrySummary({ entry, listDate }: LogEntrySummaryProps): Reac
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
   const { type, source, localDate, note } = entry;
-  const isDayTotal = source === 'health' && DAILY_IMPORT_TYPES.includes(type);
   const details = [
     formatLogValues(entry, unitSystem),
     localDate !== listDate && formatDate(localDate, 'monthDay'),
-    !isDayTotal && formatEntryTime(entry),
+    !isImportedDayTotal(entry) && formatEntryTime(entry),
   ];
   return (
     <View style={styles.summary}>

@@ -3,6 +3,7 @@ export const logForm = {
   editTitle: 'Edit entry',
   save: 'Save entry',
   saved: 'Entry saved',
+  savedForDate: 'Entry saved for {{date}}',
   otherTabUnsaved: 'Entry saved. You also started this one.',
   activityKind: 'Kind of activity',
   workout: 'Exercise',

@@ -1,5 +1,5 @@
 import type { FoodValues, LogEntry, LogType } from '@sorrel/contracts';
-import { formatEntryTime, formatNumber, joinDetails } from '@sorrel/domain';
+import { formatEntryTime, formatNumber, isImportedDayTotal, joinDetails } from '@sorrel/domain';
 
 import { ROW_STYLES } from '../plan-editor/row-styles';
 import { METRIC_STYLES, type MetricStyle } from '../progress/metric-styles';
@@ -18,11 +18,8 @@ export function getEntryName({ type, values }: LogEntry): string {
   return 'name' in values ? values.name : LOG_TYPE_STYLES[type].label;
 }
 
-/** An imported daily total is stamped at midnight, which is not when it happened. */
 export function describeEntryTime(entry: LogEntry): string {
-  const isDailyTotal =
-    entry.source === 'health' && (entry.type === 'steps' || entry.type === 'active_energy');
-  return isDailyTotal ? 'All day' : formatEntryTime(entry);
+  return isImportedDayTotal(entry) ? 'All day' : formatEntryTime(entry);
 }
 
 function describePortion(portionFactor: number): string {
