@@ -72,16 +72,16 @@ async function startDevice(app) {
       omitDeleted(mergeJournalEntries(getState().cache.journalEntries, getState().writes)),
     listStorageKeys: (keyPart) =>
       [...adapters.cacheStorage.items.keys()].filter((key) => key.includes(keyPart)),
-    refresh: () => manager.refresh(),
+    refresh: () => manager.syncSession(),
     async reconnect() {
       adapters.network.setOnline(true);
       adapters.network.setFault(null);
-      await manager.refresh();
+      await manager.syncSession();
     },
     async signIn(patient) {
       const profile = await patient.api.getProfile();
       await manager.actions.signIn({ token: patient.token, profile });
-      await manager.refresh();
+      await manager.syncSession();
     },
     async restart() {
       await manager.stop();

@@ -7,7 +7,7 @@ import { usePatientData, usePatientState } from './use-patient-data';
 
 interface SyncStatus {
   isOnline: boolean;
-  /** Why the last send or pull failed. It is retried automatically; `sync` retries at once. */
+  /** Why the last send or pull failed. It is retried with backoff, or by `syncChanges`. */
   errorReason: ApiErrorReason | null;
   /** False until the first pull. Before it, an empty plan or list means "not loaded". */
   hasSynced: boolean;

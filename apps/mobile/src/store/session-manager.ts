@@ -31,7 +31,7 @@ export interface SessionManager {
   /** Stops syncing and keeps all stored data. */
   stop: () => Promise<void>;
   /** Runs on launch, foreground and reconnect. Never rejects. */
-  refresh: () => Promise<void>;
+  syncSession: () => Promise<void>;
 }
 
 export function createSessionManager(adapters: DeviceAdapters): SessionManager {
@@ -40,11 +40,11 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
   const revoker = createSessionRevoker(adapters);
   const runTransition = pLimit(1);
 
-  async function refresh(): Promise<void> {
+  async function syncSession(): Promise<void> {
     const revocation = ignoreError(revoker.revokeTokens());
     const { status, patientData } = store.getState();
     if (status === 'signed_in' && patientData) {
-      await patientData.actions.sync();
+      await patientData.actions.syncChanges();
       // Not part of every sync: two devices in different zones would overwrite each other forever.
       await patientData.actions.reportTimeZone();
       await patientData.health.sync();
@@ -91,7 +91,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
         await ignoreError(writeStoredSession(adapters, session));
         store.setState({ isNewSignIn: true, isUnlocked: true });
         await openSession(session);
-        void refresh();
+        void syncSession();
       }),
     acceptDisclaimer: async () => {
       const { api, token, patientData } = store.getState();
@@ -101,7 +101,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
         await ignoreError(writeStoredSession(adapters, { token, profile }));
         patientData?.actions.updateCachedProfile(() => profile);
         store.setState({ status: 'signed_in' });
-        void refresh();
+        void syncSession();
       });
     },
     completeOnboarding: () => store.setState({ isNewSignIn: false }),
@@ -111,7 +111,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
         const { token } = store.getState();
         if (token !== null) await ignoreError(revoker.addToken(token));
         await closeSession(null);
-        void refresh();
+        void syncSession();
       }),
     endSession: (reason) => endSession(store.getState().token, reason),
   };
@@ -119,13 +119,13 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
   return {
     store,
     actions,
-    refresh,
+    syncSession,
     start: () =>
       runTransition(async () => {
         const session = await ignoreError(readStoredSession(adapters));
         if (session) await openSession(session);
         else store.setState({ status: 'signed_out' });
-        void refresh();
+        void syncSession();
       }),
     stop: () => runTransition(() => store.getState().patientData?.close([])),
   };

@@ -42,7 +42,7 @@ export function StoreProvider({ children }: PropsWithChildren): ReactElement {
     () =>
       device.store.subscribe((state, previousState) => {
         const hasReconnected = state.isOnline && !previousState.isOnline;
-        if (hasReconnected || state.timeZone !== previousState.timeZone) void session.refresh();
+        if (hasReconnected || state.timeZone !== previousState.timeZone) void session.syncSession();
       }),
     [device, session],
   );
@@ -57,7 +57,7 @@ export function StoreProvider({ children }: PropsWithChildren): ReactElement {
 
   useOnForeground(() => {
     device.updateDate();
-    void session.refresh();
+    void session.syncSession();
   });
 
   return (

@@ -11,7 +11,7 @@ import type { SyncContext } from './sync-context';
 
 export interface PatientActions extends RecordActions {
   /** Sends the queue, then pulls. Never rejects: a failure is stored and retried with backoff. */
-  sync: () => Promise<void>;
+  syncChanges: () => Promise<void>;
   /** Waits for a running sync, then pulls unless the cache has reached the server's `cursor`. */
   pullToCursor: (cursor: string) => Promise<void>;
   /** Sends the device's time zone when the profile has another. Never rejects. */
@@ -58,7 +58,7 @@ export function createPatientActions(context: SyncContext): PatientActions {
 
   return {
     ...createRecordActions(context, () => void requestSend()),
-    sync: async () => {
+    syncChanges: async () => {
       await Promise.all([requestSend(), requestPull()]);
     },
     pullToCursor: async (cursor) => {

@@ -23,12 +23,12 @@ export function usePullOnEvents(connection: ChatConnection, history: ChatHistory
     }: PatientSyncState): Promise<void> {
       await actions.pullToCursor(cursor);
       const { profile } = store.getState().cache;
-      if (profile.unreadMessageCount !== unreadMessageCount) await actions.sync();
+      if (profile.unreadMessageCount !== unreadMessageCount) await actions.syncChanges();
     }
 
     return connection.subscribe((frame) => {
       if (frame.event === 'session.ready') void pullIfBehind(frame.data);
-      else if (isPullNeeded(frame, history)) void actions.sync();
+      else if (isPullNeeded(frame, history)) void actions.syncChanges();
     });
   }, [actions, connection, history, store]);
 }

@@ -4,13 +4,13 @@ import { usePatientActions } from '../../store';
 
 /** The props of a `RefreshControl` that sends pending records and pulls changes. */
 export function useSyncRefresh(): { refreshing: boolean; onRefresh: () => void } {
-  const { sync } = usePatientActions();
+  const { syncChanges } = usePatientActions();
   const [isRefreshing, setIsRefreshing] = useState(false);
   return {
     refreshing: isRefreshing,
     onRefresh: () => {
       setIsRefreshing(true);
-      void sync().then(() => setIsRefreshing(false));
+      void syncChanges().then(() => setIsRefreshing(false));
     },
   };
 }

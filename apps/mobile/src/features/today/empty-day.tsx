@@ -14,7 +14,7 @@ export function EmptyDay({ date, onSelectDate }: DayHeaderProps): ReactElement {
   const plan = usePlan();
   const currentDate = useCurrentDate();
   const { hasSynced, errorReason } = useSyncStatus();
-  const { sync } = usePatientActions();
+  const { syncChanges } = usePatientActions();
   const messageButton = (
     <Button
       label={t('today.messageCareTeam')}
@@ -40,7 +40,7 @@ export function EmptyDay({ date, onSelectDate }: DayHeaderProps): ReactElement {
       <ErrorState
         title={t('today.loadFailed')}
         message={describeErrorReason(errorReason)}
-        onRetry={() => void sync()}
+        onRetry={() => void syncChanges()}
       />
     );
   }

@@ -70,7 +70,7 @@ export function createHealthSync(context: HealthSyncContext): HealthSync {
       setResult(type, result);
       hasImported ||= result === 'imported';
     }
-    if (hasImported) await actions.sync();
+    if (hasImported) await actions.syncChanges();
   }
 
   // Syncs run one at a time, and requests made before one starts share it.
