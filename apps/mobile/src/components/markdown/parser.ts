@@ -8,3 +8,10 @@ markdownParser.core.ruler.push('remove_images', ({ tokens }) => {
     if (token.children) token.children = token.children.filter(({ type }) => type !== 'image');
   }
 });
+
+// The renderer treats a hard break as a block, which it cannot nest in bold text or a link.
+markdownParser.core.ruler.push('soften_breaks', ({ tokens }) => {
+  for (const token of tokens.flatMap(({ children }) => children ?? [])) {
+    if (token.type === 'hardbreak') token.type = 'softbreak';
+  }
+});

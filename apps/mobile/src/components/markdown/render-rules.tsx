@@ -61,15 +61,12 @@ export const RENDER_RULES: RenderRules = {
   code_block: renderCode,
   fence: renderCode,
   hr: (node) => <Divider key={node.key} />,
-  // The library already starts a new text block after a hard break.
-  hardbreak: () => null,
   paragraph: (node, children) => hasText(node) && <View key={node.key}>{children}</View>,
   link: (node, children) => (
     <Link key={node.key} url={String(node.attributes.href)}>
       {children}
     </Link>
   ),
-  blocklink: createBlockRule({}),
   list_item: (node, children, [list]) => {
     const number = Number(list?.attributes.start ?? 1) + node.index;
     return (
