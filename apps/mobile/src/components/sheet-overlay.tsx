@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACING, useTheme } from '../theme';
 import { useSheetStackEntry } from './sheet-provider';
+import { useToast } from './toast-provider';
 
 /** The backdrop, and the area between the status bar and the keyboard that a sheet may fill. */
 export function SheetOverlay({
@@ -16,7 +17,11 @@ export function SheetOverlay({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isTopmost } = useSheetStackEntry();
+  const showToast = useToast();
   const requestClose = useEffectEvent(onClose);
+
+  // An earlier toast's Undo button would cover the sheet's fields and receive their taps.
+  useEffect(() => showToast(null), [showToast]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -12,7 +12,7 @@ import { Toast, type ToastOptions } from './toast';
 const SHORT_DURATION_MS = 4_000;
 const LONG_DURATION_MS = 8_000;
 
-type ShowToast = (options: ToastOptions) => void;
+type ShowToast = (options: ToastOptions | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -34,7 +34,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** Returns a function that shows a toast in place of the current one. */
+/** Returns a function that shows a toast in place of the current one. Null dismisses it. */
 export function useToast(): ShowToast {
   const showToast = use(ToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
