@@ -15,7 +15,7 @@ interface Layout {
   isTablet: boolean;
   /** True when both panes have their full width, as on a tablet in landscape. */
   isWideTablet: boolean;
-  /** The horizontal screen margin. */
+  /** The horizontal screen margin. In landscape it clears a notch or Android's navigation bar. */
   margin: number;
   /** The width of the list pane with its margins. On a phone, the window's width. */
   listPaneWidth: number;
@@ -37,7 +37,7 @@ export function useLayout(): Layout {
     isNarrow: listPaneWidth < NARROW_PANE_WIDTH,
     isTablet,
     isWideTablet,
-    margin: isWideTablet ? SPACING.xl : SPACING.lg,
+    margin: Math.max(isWideTablet ? SPACING.xl : SPACING.lg, insets.left, insets.right),
     listPaneWidth,
     bottomInset,
     tabBarInset: bottomInset + SIZE.tabBar,

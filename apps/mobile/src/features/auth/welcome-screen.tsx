@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -18,6 +18,9 @@ import { describeErrorReason } from '../../i18n';
 import { useSession } from '../../store';
 import { SPACING, useLayout } from '../../theme';
 
+// In a shorter window, the feature list would push the disclaimer out of view.
+const FEATURE_LIST_MIN_HEIGHT = 720;
+
 function openSignIn(): void {
   router.navigate('/sign-in');
 }
@@ -28,6 +31,7 @@ export function WelcomeScreen(): ReactElement {
   const { bottomInset } = useLayout();
   const insets = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
+  const availableHeight = useWindowDimensions().height - insets.top - bottomInset;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
       <GradientBackground height={460} />
@@ -41,11 +45,13 @@ export function WelcomeScreen(): ReactElement {
             {t('auth.welcome.tagline')}
           </Text>
         </View>
-        <ListCard>
-          <ListRow icon="restaurant" tone="food" title={t('auth.welcome.plan')} />
-          <ListRow icon="stats-chart" tone="water" title={t('auth.welcome.progress')} />
-          <ListRow icon="chatbubbles" title={t('auth.welcome.careTeam')} />
-        </ListCard>
+        {availableHeight >= FEATURE_LIST_MIN_HEIGHT && (
+          <ListCard>
+            <ListRow icon="restaurant" tone="food" title={t('auth.welcome.plan')} />
+            <ListRow icon="stats-chart" tone="water" title={t('auth.welcome.progress')} />
+            <ListRow icon="chatbubbles" title={t('auth.welcome.careTeam')} />
+          </ListCard>
+        )}
         <ListCard>
           <ListRow
             icon="medkit-outline"
