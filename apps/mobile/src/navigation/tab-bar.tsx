@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, useLayout, useTheme } from '../theme';
 import { TabBarItem } from './tab-bar-item';
@@ -37,7 +37,8 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
+      // iOS has no trait for a tab. VoiceOver derives it from the container's `tabbar` trait.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         styles.bar,
         { left, width, bottom: bottomInset },
