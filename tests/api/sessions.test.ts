@@ -1,6 +1,7 @@
 import { DAY_MS } from '@sorrel/domain';
 import { beforeEach, expect, test } from 'vitest';
 
+import { connectSocket } from '../support/test-socket';
 import { startTestApp } from './support/test-app';
 
 const NOW = '2027-01-13T17:00:00Z';
@@ -26,6 +27,17 @@ test('accepting the disclaimer makes the patient active', async () => {
   await patient.api.acceptDisclaimer();
 
   expect((await app.admin.api.getPatient(patient.id)).status).toBe('active');
+});
+
+test('accepting the disclaimer is announced to staff', async () => {
+  const patient = await signInInvitedPatient();
+  const staffSocket = await connectSocket(app.url, app.admin);
+
+  await patient.api.acceptDisclaimer();
+
+  await expect
+    .poll(() => staffSocket.listData('changes.available'))
+    .toContainEqual({ patientId: patient.id });
 });
 
 test('a patient session expires after 90 days without use', async () => {

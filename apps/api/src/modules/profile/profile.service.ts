@@ -5,6 +5,7 @@ import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { createFieldException } from '../../common/validation';
 import { DATABASE, type Database } from '../../database/database';
 import { getPatientDate, lockPatientRow, updatePatientRow } from '../patients/patient-rows';
+import { publishEvent } from '../realtime/server-events';
 import type { PatientPrincipal } from '../sessions/principals';
 import { toProfile } from './to-profile';
 
@@ -28,6 +29,7 @@ export class ProfileService {
       // The status is read under the lock, so that acceptance cannot undo a deactivation.
       const lockedPatient = await lockPatientRow(transaction, principal.patient.id);
       if (lockedPatient.status !== 'invited') return lockedPatient;
+      await publishEvent(transaction, { type: 'record.changed', patientId: lockedPatient.id });
       return updatePatientRow(transaction, lockedPatient.id, {
         status: 'active',
         disclaimerAcceptedAt: getTimestamp(this.clock),
