@@ -45,7 +45,7 @@ export class ConversationAccessService {
     else await this.patientAccessService.authorizeRead(participant.staff, patientId, action);
   }
 
-  /** Checks access without an audit event, for an action that reads and stores nothing. */
+  /** Checks access without appending an audit event. */
   async assertAccess(participant: Participant, patientId: string): Promise<void> {
     if ('patient' in participant) {
       assertOwnConversation(participant.patient, patientId);

@@ -24,14 +24,21 @@ export class PhotosService {
   ) {}
 
   async createPhoto(participant: Participant, patientId: string, body: unknown): Promise<Photo> {
-    await this.accessService.authorizeAction(participant, patientId, 'photo.upload');
+    // Decoding is slow, so it runs after an access check but outside the patient's lock.
+    await this.accessService.assertAccess(participant, patientId);
     const jpegBytes = await encodePhoto(body);
     await this.deleteExpiredPhotos();
     const { id } = getFirstRow(
-      await this.database
-        .insert(photos)
-        .values({ patientId, jpegBytes, createdAt: getTimestamp(this.clock) })
-        .returning({ id: photos.id }),
+      await this.accessService.runTransaction(
+        participant,
+        patientId,
+        'photo.upload',
+        (transaction) =>
+          transaction
+            .insert(photos)
+            .values({ patientId, jpegBytes, createdAt: getTimestamp(this.clock) })
+            .returning({ id: photos.id }),
+      ),
     );
     return { id, imageUrl: getPhotoUrl(getSide(participant), patientId, id) };
   }
