@@ -131,6 +131,17 @@ test('search ignores letter case and extra spaces', async () => {
   expect(await listNames({ search: ' mei  TAN ' })).toEqual(['Mei Tanaka']);
 });
 
+test.each([
+  ['nunez', 'María José Núñez'],
+  ['Núñez, María', 'María José Núñez'],
+  ['Renée', 'Renee Carter'],
+  ["o'brien", 'Maureen O’Brien'],
+])('a search for %j finds %j', async (search, name) => {
+  await app.invitePatient({ staff, name });
+
+  expect(await listNames({ search })).toEqual([name]);
+});
+
 test('search treats SQL wildcards as text', async () => {
   expect(await listNames({ search: '%' })).toEqual([]);
 });
