@@ -1,16 +1,16 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /app
 COPY . .
 # The only install script patches a phone library, which the image does not contain.
 RUN npm ci --ignore-scripts --include-workspace-root --workspace @sorrel/api --workspace @sorrel/portal
 RUN npm run build
 
-FROM node:20-bookworm-slim AS dependencies
+FROM node:24-bookworm-slim AS dependencies
 WORKDIR /app
 COPY . .
 RUN npm ci --ignore-scripts --omit=dev --workspace @sorrel/api && mkdir -p apps/api/node_modules
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 ENV NODE_ENV=production PORT=3000
 WORKDIR /app
 COPY package.json ./

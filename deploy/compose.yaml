@@ -23,6 +23,9 @@ services:
     environment:
       DATABASE_URL: postgres://sorrel:${POSTGRES_PASSWORD}@database:5432/sorrel
       TRUST_PROXY_HOPS: '1'
+    # Unlike the default driver, this one rotates the log, which gains a line per request.
+    logging:
+      driver: local
     ports:
       # Only the HTTPS proxy on this host reaches the server.
       - 127.0.0.1:3000:3000
