@@ -70,8 +70,11 @@ test('clinic:create refuses a second clinic', async () => {
   });
 });
 
-test('clinic:create names an invalid time zone', async () => {
-  await expect(
-    runCreateClinic(server.database.url, { ...TEST_CLINIC, timeZone: 'New York' }),
-  ).rejects.toThrow('timezone: must be an IANA time zone');
+test.each([
+  ['New York', 'timezone: must be an IANA time zone'],
+  ['EST', 'timezone: must be written like America/New_York'],
+])('clinic:create rejects the time zone %j', async (timeZone, expectedMessage) => {
+  await expect(runCreateClinic(server.database.url, { ...TEST_CLINIC, timeZone })).rejects.toThrow(
+    expectedMessage,
+  );
 });

@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 import { exitWithError } from './common/exit-with-error';
 import { describeIssues } from './common/validation';
-import { readDatabaseUrl } from './config/config';
+import { describeMissingValue, readDatabaseUrl } from './config/config';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
 import { insertClinic, type ClinicInput } from './modules/clinic/insert-clinic';
@@ -17,7 +17,8 @@ const USAGE =
 
 const optionsSchema = z.object({
   name: nameSchema,
-  timezone: timeZoneSchema,
+  // Node also accepts abbreviations, but "EST" has no daylight saving time.
+  timezone: timeZoneSchema.regex(/\/|^UTC$/, 'must be written like America/New_York'),
   'admin-name': nameSchema,
   'admin-email': emailSchema,
 });
@@ -27,7 +28,7 @@ function readClinicInput(): ClinicInput {
   const { values } = parseArgs({
     options: { name: option, timezone: option, 'admin-name': option, 'admin-email': option },
   });
-  const { data, error } = optionsSchema.safeParse(values);
+  const { data, error } = optionsSchema.safeParse(values, { error: describeMissingValue });
   if (error) throw new Error(`${describeIssues(error.issues)}\n${USAGE}`);
   return {
     name: data.name,

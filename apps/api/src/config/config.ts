@@ -41,15 +41,18 @@ const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
+/** A zod error map. Other issues keep their default message. */
+export function describeMissingValue(issue: z.core.$ZodRawIssue): string | undefined {
+  return issue.input === undefined ? 'is required' : undefined;
+}
+
 function parseEnvironment<Result>(
   schema: z.ZodType<Result>,
   environment: NodeJS.ProcessEnv,
 ): Result {
   // Compose and .env files pass an unset variable as an empty string.
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(variables, {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
+  const result = schema.safeParse(variables, { error: describeMissingValue });
   if (!result.success) {
     throw new Error(`Invalid environment. ${describeIssues(result.error.issues)}`);
   }
