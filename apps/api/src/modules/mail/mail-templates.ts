@@ -17,10 +17,11 @@ interface CodeMail {
 function renderCodeMail({ subject, greeting, introduction, code, closing }: CodeMail): MailContent {
   const html = `<!doctype html>
 <html lang="en">
-  <body style="margin:0;padding:32px 16px;background:#F4F3F6;color:#211A20;font:17px/24px -apple-system,'Segoe UI',Roboto,Arial,sans-serif">
-    <div style="max-width:440px;margin:0 auto;padding:32px;border-radius:26px;background:#FFFFFF">
+  <head><meta name="viewport" content="width=device-width, initial-scale=1"></head>
+  <body style="margin:0;padding:32px 16px;background:#F4F3F6">
+    <div style="max-width:440px;margin:0 auto;padding:32px 24px;border-radius:26px;background:#FFFFFF;color:#211A20;font:17px/24px -apple-system,'Segoe UI',Roboto,Arial,sans-serif">
       <p style="margin:0 0 24px;color:#8E1F52;font-size:26px;font-weight:700">Sorrel</p>
-      <p style="margin:0 0 8px;font-weight:600">${escapeHtml(greeting)}</p>
+      <p style="margin:0 0 8px;font-weight:600;word-break:break-word">${escapeHtml(greeting)}</p>
       <p style="margin:0">${escapeHtml(introduction)}</p>
       <p style="margin:24px 0;padding:20px 8px;border-radius:16px;background:#F9E7EF;color:#8E1F52;font-size:28px;font-weight:700;letter-spacing:5px;text-align:center">${escapeHtml(code)}</p>
       <p style="margin:0;color:#5C535E;font-size:15px;line-height:20px">${escapeHtml(closing)}</p>

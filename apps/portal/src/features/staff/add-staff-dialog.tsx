@@ -24,6 +24,7 @@ export function AddStaffDialog({ onClose }: { onClose: () => void }): ReactNode 
   return (
     <FormDialog
       title="Add staff member"
+      description="They get no invitation, so send them this portal’s link."
       icon={IoPersonAdd}
       form={form}
       submitLabel="Add"
