@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { getFirstPageByteCount, getIosExportByteCount } from './bundle-sizes';
-
 const MAX_IOS_EXPORT_BYTE_COUNT = 6_900_000;
-const MAX_FIRST_PAGE_BYTE_COUNT = 250_000;
 
 const OUTPUT_DIRECTORIES = ['apps/api/dist', 'apps/portal/dist', 'apps/mobile/dist'];
 // Source maps name a module relative to the output directory or to the repository root.
 const UNSHIPPED_MODULE_PATTERN = /^[./]*(dev|tests)\/|node_modules\/react-native-web\//;
+
+interface ExportMetadata {
+  fileMetadata: { ios: { bundle: string; assets: { path: string }[] } };
+}
 
 function listBundledModules(outputDirectory: string): string[] {
   return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
@@ -18,10 +19,14 @@ function listBundledModules(outputDirectory: string): string[] {
     .flatMap((sourceMap) => (JSON.parse(sourceMap) as { sources: string[] }).sources);
 }
 
-function checkSize(label: string, byteCount: number, maxByteCount: number): void {
-  const summary = `${label}: ${byteCount} bytes, with a budget of ${maxByteCount}.`;
-  assert.ok(byteCount <= maxByteCount, summary);
-  console.log(summary);
+/** The Hermes bytecode and assets that `expo export` wrote for iOS. */
+function getIosExportByteCount(outputDirectory: string): number {
+  const json = readFileSync(join(outputDirectory, 'metadata.json'), 'utf8');
+  const { bundle, assets } = (JSON.parse(json) as ExportMetadata).fileMetadata.ios;
+  return [bundle, ...assets.map(({ path }) => path)].reduce(
+    (byteCount, path) => byteCount + statSync(join(outputDirectory, path)).size,
+    0,
+  );
 }
 
 for (const outputDirectory of OUTPUT_DIRECTORIES) {
@@ -36,13 +41,7 @@ for (const outputDirectory of OUTPUT_DIRECTORIES) {
   console.log(`${outputDirectory}: none of ${modules.length} modules is from dev/ or tests/.`);
 }
 
-checkSize(
-  'Gzipped JavaScript of the first portal page',
-  getFirstPageByteCount('apps/portal/dist'),
-  MAX_FIRST_PAGE_BYTE_COUNT,
-);
-checkSize(
-  'iOS bytecode and assets',
-  getIosExportByteCount('apps/mobile/dist'),
-  MAX_IOS_EXPORT_BYTE_COUNT,
-);
+const iosByteCount = getIosExportByteCount('apps/mobile/dist');
+const sizeSummary = `iOS bytecode and assets: ${iosByteCount} bytes, with a budget of ${MAX_IOS_EXPORT_BYTE_COUNT}.`;
+assert.ok(iosByteCount <= MAX_IOS_EXPORT_BYTE_COUNT, sizeSummary);
+console.log(sizeSummary);

@@ -34,11 +34,12 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.health.READ_WEIGHT',
 ];
 
-const { infoPlist, entitlements, appManifest, libraryManifests } = await generateNativeProject({
-  EXPO_PUBLIC_API_URL: 'https://sorrel.example.com',
-  IOS_BUNDLE_ID: 'com.example.sorrel',
-  ANDROID_PACKAGE_NAME: 'com.example.sorrel',
-});
+const { infoPlist, entitlements, mainActivitySource, appManifest, libraryManifests } =
+  await generateNativeProject({
+    EXPO_PUBLIC_API_URL: 'https://sorrel.example.com',
+    IOS_BUNDLE_ID: 'com.example.sorrel',
+    ANDROID_PACKAGE_NAME: 'com.example.sorrel',
+  });
 
 /** Applies the rule of Gradle's manifest merger: every declaration, minus the app's removals. */
 function listMergedPermissions(): string[] {
@@ -69,3 +70,7 @@ assert.equal(
   'android:allowBackup must be "false"',
 );
 console.log('Android: the permissions are as expected, and backup is disabled.');
+
+assert.match(mainActivitySource, /sorrel:\/\/health-privacy/);
+assert.match(mainActivitySource, /setRecentsScreenshotEnabled\(false\)/);
+console.log('Android: MainActivity opens the health privacy screen and hides its thumbnail.');

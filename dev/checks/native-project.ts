@@ -13,6 +13,7 @@ const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins'];
 interface NativeProject {
   infoPlist: Record<string, unknown>;
   entitlements: Record<string, unknown>;
+  mainActivitySource: string;
   appManifest: AndroidManifest;
   /** The manifests of the autolinked npm packages, which Gradle merges into `appManifest`. */
   libraryManifests: AndroidManifest[];
@@ -50,7 +51,7 @@ function listLibraryManifestPaths(): string[] {
 export async function generateNativeProject(
   environment: Record<string, string>,
 ): Promise<NativeProject> {
-  const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
+  const { Manifest, Paths } = configPlugins.AndroidConfig;
   try {
     for (const input of PREBUILD_INPUTS) {
       cpSync(join(APP_DIRECTORY, input), join(COPY_DIRECTORY, input), { recursive: true });
@@ -63,10 +64,13 @@ export async function generateNativeProject(
     return {
       infoPlist: readPlist('Info.plist'),
       entitlements: readPlist('Sorrel.entitlements'),
-      appManifest: await readAndroidManifestAsync(
+      mainActivitySource: (await Paths.getMainActivityAsync(COPY_DIRECTORY)).contents,
+      appManifest: await Manifest.readAndroidManifestAsync(
         join(COPY_DIRECTORY, 'android/app/src/main/AndroidManifest.xml'),
       ),
-      libraryManifests: await Promise.all(listLibraryManifestPaths().map(readAndroidManifestAsync)),
+      libraryManifests: await Promise.all(
+        listLibraryManifestPaths().map(Manifest.readAndroidManifestAsync),
+      ),
     };
   } finally {
     rmSync(COPY_DIRECTORY, { recursive: true, force: true });
