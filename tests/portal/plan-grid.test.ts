@@ -39,6 +39,14 @@ test.describe('with a published lunch', () => {
     expect(items).toMatchObject([{ date: TUESDAY, slot: 'dinner' }]);
   });
 
+  test('keeps its id after a move to another day and back', async ({ page, staff, patient }) => {
+    await getCard(page, 'Lentil soup').press('Shift+ArrowRight');
+    await page.keyboard.press('Shift+ArrowLeft');
+
+    await expect(getCard(page, 'Lentil soup')).toBeFocused();
+    expect(await getSavedDraft({ page, staff, patient })).toMatchObject({ items: [lunch] });
+  });
+
   test('moves it by dragging', async ({ page, staff, patient }) => {
     await dragWithMouse(getCard(page, 'Lentil soup'), getCell(page, 'Dinner', TUESDAY));
 

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { appendPlanItems, movePlanItem, updatePlanItem } from './edit-plan-items';
+import {
+  appendPlanItems,
+  movePlanItem,
+  reusePublishedIds,
+  updatePlanItem,
+} from './edit-plan-items';
 import { createId, createItem, listTitles } from './plan-fixtures';
 
 const soup = createItem({ title: 'Soup' });
@@ -60,5 +65,28 @@ describe('updatePlanItem', () => {
     const result = updatePlanItem(items, { ...edit, scope: 'future' });
 
     expect(result[2]).toEqual({ ...items[2], title: 'Soup', kcal: 600 });
+  });
+});
+
+describe('reusePublishedIds', () => {
+  const copy = { ...soup, id: createId(), kcal: 450 };
+
+  it('gives a replacement with the same title the published id', () => {
+    expect(reusePublishedIds([copy], [soup])).toEqual([{ ...copy, id: soup.id }]);
+  });
+
+  it('gives the id to only one of two replacements', () => {
+    const secondCopy = { ...soup, id: createId() };
+
+    expect(reusePublishedIds([copy, secondCopy], [soup])[1]).toEqual(secondCopy);
+  });
+
+  it.each([
+    ['is added beside the published item', [soup, copy]],
+    ['has another title', [{ ...copy, title: 'Wrap' }]],
+    ['is in another slot', [{ ...copy, slot: 'dinner' }]],
+    ['is on another date', [{ ...copy, date: '2027-01-12' }]],
+  ])('keeps the id of an item that %s', (_description, items) => {
+    expect(reusePublishedIds(items, [soup])).toEqual(items);
   });
 });

@@ -1,5 +1,6 @@
 import type { CalendarDate, ItemContent, PlanItem, Slot } from '@sorrel/contracts';
 
+import { groupBy } from '../group-by';
 import { getItemCellKey } from './plan-rows';
 import { sortPlanItems } from './sort-plan-items';
 
@@ -88,4 +89,26 @@ export function replacePlanItemsFrom(
     ...items.filter((item) => item.date < fromDate),
     ...replacementItems.filter((item) => item.date >= fromDate),
   ];
+}
+
+/**
+ * Gives an item that replaces a published item of the same cell and title that item's id. A log
+ * entry shares its item's id, so a meal that she ate would otherwise appear twice.
+ */
+export function reusePublishedIds(
+  items: readonly PlanItem[],
+  publishedItems: readonly PlanItem[],
+): PlanItem[] {
+  const getMatchKey = (item: PlanItem): string => `${getItemCellKey(item)}/${item.title}`;
+  const ids = new Set(items.map(({ id }) => id));
+  const publishedIds = new Set(publishedItems.map(({ id }) => id));
+  const removedItemsByKey = groupBy(
+    publishedItems.filter(({ id }) => !ids.has(id)),
+    getMatchKey,
+  );
+  return items.map((item) => {
+    if (publishedIds.has(item.id)) return item;
+    const replacedItem = removedItemsByKey.get(getMatchKey(item))?.shift();
+    return replacedItem ? { ...item, id: replacedItem.id } : item;
+  });
 }

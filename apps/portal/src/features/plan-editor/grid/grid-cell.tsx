@@ -21,6 +21,15 @@ interface GridCellProps {
   changes: readonly PlanItemChange[];
 }
 
+function focusCell(cellElement: HTMLElement, itemId: string | undefined): void {
+  const cards = [...cellElement.querySelectorAll<HTMLElement>('[data-item-id]')];
+  // An added item is the last card, and `reusePublishedIds` may have changed its id.
+  const control = itemId
+    ? (cards.find((card) => card.dataset.itemId === itemId) ?? cards.at(-1))
+    : cellElement.querySelector('button');
+  (control ?? cellElement).focus();
+}
+
 export function GridCell({ cell, items, changes }: GridCellProps): ReactNode {
   const editor = useEditor();
   const { selection, setSelection } = editor;
@@ -34,9 +43,9 @@ export function GridCell({ cell, items, changes }: GridCellProps): ReactNode {
   const dayLabel = editor.labels.formatDay(cell.date);
 
   useEffect(() => {
-    if (!isSelected || !selection.shouldFocus) return;
-    const selector = selection.itemId ? `[data-item-id="${selection.itemId}"]` : 'button';
-    (cellRef.current?.querySelector<HTMLElement>(selector) ?? cellRef.current)?.focus();
+    if (isSelected && selection.shouldFocus && cellRef.current) {
+      focusCell(cellRef.current, selection.itemId);
+    }
   }, [isSelected, selection]);
 
   function handleKeyDown(event: KeyboardEvent): void {

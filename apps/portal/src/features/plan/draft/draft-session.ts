@@ -1,5 +1,5 @@
 import type { PlanVersion, PublishInput } from '@sorrel/contracts';
-import { isSamePlanContent, type PlanContent } from '@sorrel/domain';
+import { isSamePlanContent, reusePublishedIds, type PlanContent } from '@sorrel/domain';
 import { createStore, type StoreApi } from 'zustand';
 
 import { hasErrorReason } from '../../../api/describe-error';
@@ -24,8 +24,9 @@ export class DraftSession {
   }
 
   editContent(changes: Partial<PlanContent>): void {
-    const { history } = this.state;
+    const { history, published } = this.state;
     const content = { ...history.present, ...changes };
+    content.items = reusePublishedIds(content.items, published?.items ?? []);
     if (isSamePlanContent(history.present, content)) return;
     this.store.setState({ history: recordEdit(history, content) });
   }
