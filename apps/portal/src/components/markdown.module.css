@@ -10,7 +10,12 @@
   margin: 0 0 0.6em;
 }
 
-.markdown p:empty {
+/* The phone keeps typed line breaks. A `br` is always followed by one, so it would count twice. */
+.markdown :is(p, li:not(:has(p, ul, ol))) {
+  white-space: pre-line;
+}
+
+.markdown :is(br, p:empty) {
   display: none;
 }
 

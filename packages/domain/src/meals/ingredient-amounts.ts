@@ -14,7 +14,17 @@ const UNIT_WORDS = new Set(Object.entries(UNITS).flatMap(([unit, { plural }]) =>
 const SIZE_UNITS = new Set(['small', 'medium', 'large']);
 const METRIC_SYMBOLS = new Set(['mg', 'g', 'kg', 'ml', 'dl', 'l', 'cm']);
 const US_SYMBOLS = new Set(['tsp', 'tbsp', 'oz', 'fl oz', 'lb']);
-const FRACTIONS = { '⅛': 1 / 8, '¼': 1 / 4, '⅓': 1 / 3, '½': 1 / 2, '⅔': 2 / 3, '¾': 3 / 4 };
+const FRACTIONS = {
+  '⅛': 1 / 8,
+  '¼': 1 / 4,
+  '⅓': 1 / 3,
+  '⅜': 3 / 8,
+  '½': 1 / 2,
+  '⅝': 5 / 8,
+  '⅔': 2 / 3,
+  '¾': 3 / 4,
+  '⅞': 7 / 8,
+};
 
 // parse-ingredient takes seconds for a line with thousands of numbers.
 const MAX_PARSED_LINE_LENGTH = 200;
@@ -25,6 +35,8 @@ const AMBIGUOUS_QUANTITY_PATTERN = /[1-9]\d*[., ]\d{3}|^\d+-(\d\/|[¼-¾⅐-⅞]
 // Scaling would leave a second quantity unchanged, as in "1 can (15 oz)". "2% milk" is a name.
 const SECOND_QUANTITY_PATTERN =
   /[\d¼-¾⅐-⅞](?![\d.]*%)|^(and|each)\b|\b(and|or|plus) (an?|half|one|two|three)\b/i;
+// These words belong to the amount, as in "2 heaping tbsp flax", "2 x eggs" and "1/2 a lemon".
+const AMOUNT_WORD_PATTERN = /^(an?|x|generous|heaped|heaping|level|rounded|scant) /i;
 
 export interface Amount {
   /** A parse-ingredient unit id. Null for a count, as in "2 eggs". */
@@ -54,7 +66,7 @@ export function parseIngredientLine(line: string): { name: string; amount: Amoun
   const { quantity, quantity2, unitOfMeasureID, description } = ingredient;
   const name = getIngredientName(description);
   if (!/^[\p{L}\d]/u.test(name) || SECOND_QUANTITY_PATTERN.test(name)) return null;
-  if (isMisreadCount(line, unitOfMeasureID, name)) return null;
+  if (AMOUNT_WORD_PATTERN.test(name) || isMisreadCount(line, unitOfMeasureID, name)) return null;
   return {
     name,
     amount: { unit: unitOfMeasureID, minQuantity: quantity, maxQuantity: quantity2 ?? quantity },

@@ -14,6 +14,13 @@ test.each([
   ['links and emphasis', '## Ingredients\n- [oats](https://example.com)\n- _milk_'],
   ['no-break spaces', '##\u00A0Ingredients\n-\u00A0oats\n-\u00A0milk'],
   ['a BOM and CRLF', '\uFEFF## Ingredients\r\n- oats\r\n- milk\r\n'],
+  ['word processor bullets', 'Ingredients\n•\toats\n\t• milk\nDirections\n1. Stir'],
+  ['checkboxes', '## Ingredients\n- [ ] oats\n▢milk'],
+  ['no list markers', 'Ingredients\noats\nSauce:\nmilk\nInstructions\nStir.'],
+  ['a group heading', '## Ingredients\n- oats\n## For the sauce\n- milk\n## Cooking\n- Stir'],
+  ['a two-word label', '## Ingredients\n- oats\n- milk\n\n**Cooking instructions**\n1. Stir'],
+  ['"ingredient" in its title', '# 2-ingredient oats\n- Serves 2\n## Ingredients\n- oats\n- milk'],
+  ['"ingredients" in a step', '## Dry ingredients\n- oats\n- milk\n## Mix the ingredients\n- Stir'],
 ])('reads a recipe with %s', (_format, bodyMd) => {
   expect(listIngredientLines(bodyMd)).toEqual(['oats', 'milk']);
 });

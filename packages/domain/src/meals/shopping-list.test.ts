@@ -69,6 +69,8 @@ describe('a line of a recipe that is cooked twice', () => {
     '1-1/2 cups rice',
     '1,250 g potatoes',
     '2-inch piece of turmeric',
+    '2 heaping tbsp flax',
+    '2 x eggs',
     '7UP',
     'Juice of 1 lime',
     'Sea salt',
@@ -84,6 +86,8 @@ describe('lines of several recipes', () => {
     ['1 bay leaf', '2 bay leaves', 'Bay leaves', '3'],
     ['1 strawberry', '4 strawberries', 'Strawberries', '5'],
     ['1 cup spinach', '50 g spinach', 'Spinach', '1 cup + 50 g'],
+    ['2 tsp cumin', 'Cumin', 'Cumin', '2 tsp + more'],
+    ['1/4 tsp salt', '1/8 tsp salt', 'Salt', '⅜ tsp'],
   ])('"%s" and "%s" share a line', (firstLine, secondLine, name, quantity) => {
     const meals = [createMeal([firstLine]), createMeal([secondLine])];
 

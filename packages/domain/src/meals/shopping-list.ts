@@ -10,7 +10,10 @@ export interface ShoppingLine {
   key: string;
   /** The ingredient, or the whole line as typed when its amount is missing or uncertain. */
   name: string;
-  /** "1½ cups", "2 tbsp + 1 tsp", or "× 2" for a typed line that several batches need. */
+  /**
+   * "1½ cups", "2 tbsp + 1 tsp", "2 tsp + more" when another recipe gives no amount, or "× 2" for a
+   * typed line that several batches need.
+   */
   quantity: string | null;
 }
 
@@ -52,8 +55,7 @@ function listIngredientUses(recipe: PlannedRecipe): IngredientUse[] {
   const batchCount = Math.ceil(recipe.portionCount / recipe.servingCount);
   return recipe.ingredientLines.map((line) => {
     const { name, amount } = parseIngredientLine(line) ?? { name: line, amount: null };
-    const key = `${amount ? 'ingredient' : 'text'}:${getIngredientKey(name)}`;
-    return { key, name, amount, batchCount };
+    return { key: getIngredientKey(name), name, amount, batchCount };
   });
 }
 
@@ -72,8 +74,8 @@ function sumAmountsByUnit(uses: readonly IngredientUse[]): Amount[] {
 }
 
 function formatQuantity(uses: readonly IngredientUse[]): string | null {
-  const amounts = sumAmountsByUnit(uses);
-  if (amounts.length > 0) return amounts.map(formatAmount).join(' + ');
+  const total = sumAmountsByUnit(uses).map(formatAmount).join(' + ');
+  if (total) return uses.every((use) => use.amount) ? total : `${total} + more`;
   const batchCount = uses.reduce((total, use) => total + use.batchCount, 0);
   return batchCount > 1 ? `× ${batchCount}` : null;
 }
