@@ -229,6 +229,16 @@ describe('plan updates', () => {
     );
   });
 
+  test('names the details that changed in a meal', async () => {
+    const meal = buildPlanItem();
+    const { patient } = await launchWithPlan([meal]);
+    await republishPlan(patient, { items: [{ ...meal, portion: '1 cup', allergens: ['milk'] }] });
+
+    await pressControl('button', /Your plan was updated/);
+
+    expect(await screen.findByText('Changed: portion size, allergens')).toBeOnTheScreen();
+  });
+
   test('lists a changed target with both values', async () => {
     const { patient } = await launchWithPlan([buildPlanItem()]);
     await republishPlan(patient, { targets: { kcal: 1_600 } });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getMissingPublishField, hasSameContent } from './item-content';
+import { getMissingPublishField, hasSameContent, listChangedDetails } from './item-content';
 import { createAlternative, createItem } from './plan-fixtures';
 
 describe('hasSameContent', () => {
@@ -31,6 +31,14 @@ describe('hasSameContent', () => {
     });
 
     expect(hasSameContent(first, second)).toBe(true);
+  });
+});
+
+describe('listChangedDetails', () => {
+  it('names the changed fields that a summary does not show', () => {
+    const item = createItem({ kcal: 300, portion: '1 cup', allergens: ['milk'] });
+
+    expect(listChangedDetails(createItem(), item)).toEqual(['portion', 'allergens']);
   });
 });
 

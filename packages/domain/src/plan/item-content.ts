@@ -37,6 +37,29 @@ export function hasSameContent(first: ItemContent, second: ItemContent): boolean
   );
 }
 
+/** The fields that an item's title and one-line summary do not show. */
+const DETAIL_FIELDS = [
+  'slot',
+  'bodyMd',
+  'portion',
+  'recipeServingCount',
+  'carbsG',
+  'fatG',
+  'fiberG',
+  'calciumMg',
+  'allergens',
+  'alternatives',
+  'exerciseType',
+  'videoUrl',
+] as const;
+export type DetailField = (typeof DETAIL_FIELDS)[number];
+
+export function listChangedDetails(previousItem: ItemContent, item: ItemContent): DetailField[] {
+  return DETAIL_FIELDS.filter(
+    (field) => !hasSameContent(item, { ...item, [field]: previousItem[field] }),
+  );
+}
+
 export type PublishField = 'kcal' | 'durationMin' | 'alternatives';
 
 /** The field that the item's log entry would lack. `alternatives` means an alternative's kcal. */

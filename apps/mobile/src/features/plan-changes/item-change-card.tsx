@@ -1,14 +1,12 @@
-import type { PlanItem } from '@sorrel/contracts';
 import { getPlanRow, type PlanItemChange } from '@sorrel/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components';
-import { i18n } from '../../i18n';
-import { formatExerciseSummary, formatMealSummary } from '../plan/format-plan-item';
 import { PlanItemCard } from '../plan/plan-item-card';
 import { ChangePill } from './change-pill';
+import { describeChange } from './describe-change';
 
 const KIND_ICONS = {
   meal: { icon: 'restaurant', tone: 'food' },
@@ -16,20 +14,6 @@ const KIND_ICONS = {
   tip: { icon: 'bulb-outline', tone: 'sleep' },
   motivation: { icon: 'heart', tone: 'accent' },
 } as const;
-
-function formatSummary(item: PlanItem): string {
-  return item.kind === 'exercise' ? formatExerciseSummary(item) : formatMealSummary(item);
-}
-
-function describeChange(change: PlanItemChange): string {
-  const value = formatSummary(change.item);
-  if (change.type !== 'changed') return value;
-  const { title } = change.previousItem;
-  if (title !== change.item.title) return i18n.t('planChanges.previousTitle', { title });
-  const previousValue = formatSummary(change.previousItem);
-  if (previousValue === value) return i18n.t('planChanges.changedDetails');
-  return i18n.t('planChanges.changedValue', { value, previousValue });
-}
 
 export function ItemChangeCard({ change }: { change: PlanItemChange }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
-import type { ItemContent, PlanItem } from '@sorrel/contracts';
+import type { PlanItem } from '@sorrel/contracts';
 import {
   getPlanRow,
-  hasSameContent,
   joinDetails,
+  listChangedDetails,
   listItemAllergens,
   matchAllergens,
+  type DetailField,
   type PlanItemChange,
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
@@ -16,21 +17,20 @@ import { describeItem, formatList } from '../../plan-editor/item-text';
 import { ROW_STYLES } from '../../plan-editor/row-styles';
 import { ChangeRow, type ChangeValue } from './change-group';
 
-/** The fields whose values a row does not show. */
-const HIDDEN_FIELD_LABELS: readonly [keyof ItemContent, string][] = [
-  ['slot', 'time of day'],
-  ['bodyMd', 'text'],
-  ['portion', 'portion'],
-  ['recipeServingCount', 'servings'],
-  ['carbsG', 'carbs'],
-  ['fatG', 'fat'],
-  ['fiberG', 'fiber'],
-  ['calciumMg', 'calcium'],
-  ['allergens', 'allergens'],
-  ['alternatives', 'alternatives'],
-  ['exerciseType', 'type'],
-  ['videoUrl', 'video'],
-];
+const DETAIL_LABELS: Record<DetailField, string> = {
+  slot: 'time of day',
+  bodyMd: 'text',
+  portion: 'portion',
+  recipeServingCount: 'servings',
+  carbsG: 'carbs',
+  fatG: 'fat',
+  fiberG: 'fiber',
+  calciumMg: 'calcium',
+  allergens: 'allergens',
+  alternatives: 'alternatives',
+  exerciseType: 'type',
+  videoUrl: 'video',
+};
 
 function getItemValue(item: PlanItem): ChangeValue {
   return { title: item.title, details: describeItem(item) };
@@ -48,9 +48,7 @@ function getChangeValues(change: PlanItemChange): {
   const previousValue = getItemValue(previousItem);
   if (item.title !== previousItem.title) return { previousValue, value };
 
-  const editedLabels = HIDDEN_FIELD_LABELS.filter(
-    ([field]) => !hasSameContent(item, { ...item, [field]: previousItem[field] }),
-  ).map(([, label]) => label);
+  const editedLabels = listChangedDetails(previousItem, item).map((field) => DETAIL_LABELS[field]);
   const details = joinDetails([
     describeItem(item),
     editedLabels.length > 0 && `Edited ${formatList(editedLabels)}`,
