@@ -153,7 +153,7 @@ describe('dates', () => {
 
   test('a plan that has not started names its first day and opens it', async () => {
     const startDate = addDays(getClinicDate(), 10);
-    await launchWithPlan([buildPlanItem({ title: 'Frittata', date: startDate })], { startDate });
+    await launchWithPlan([buildPlanItem({ title: 'Frittata', date: startDate })]);
     await screen.findByText(`Your plan starts ${formatDate(startDate, 'medium')}`);
 
     await pressControl('button', 'See the first day');

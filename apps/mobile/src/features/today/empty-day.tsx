@@ -5,13 +5,20 @@ import { useTranslation } from 'react-i18next';
 
 import { BrandMark, Button, EmptyState, ErrorState, LoadingState } from '../../components';
 import { describeErrorReason } from '../../i18n';
-import { useCurrentDate, usePatientActions, usePlan, useSyncStatus } from '../../store';
+import {
+  useCurrentDate,
+  usePatientActions,
+  usePlan,
+  usePlanItems,
+  useSyncStatus,
+} from '../../store';
 import type { DayHeaderProps } from './header-actions';
 
 /** Says why `date` has no plan items. */
 export function EmptyDay({ date, onSelectDate }: DayHeaderProps): ReactElement {
   const { t } = useTranslation();
   const plan = usePlan();
+  const [firstItem] = usePlanItems();
   const currentDate = useCurrentDate();
   const { hasSynced, errorReason } = useSyncStatus();
   const { syncChanges } = usePatientActions();
@@ -45,7 +52,9 @@ export function EmptyDay({ date, onSelectDate }: DayHeaderProps): ReactElement {
     );
   }
 
-  const { startDate, endDate } = plan;
+  const { endDate } = plan;
+  // Staff often plan from next Monday and leave `plan.startDate` at its default, the current date.
+  const startDate = firstItem && firstItem.date > currentDate ? firstItem.date : plan.startDate;
   if (date < startDate) {
     const titleKey = startDate > currentDate ? 'futureTitle' : 'pastTitle';
     return (

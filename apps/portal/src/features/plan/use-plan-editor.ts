@@ -79,7 +79,11 @@ export function usePlanEditor(session: DraftSession): PlanEditorModel {
         currentDate,
         addDays(week.fromDate, published ? -DAYS_PER_WEEK : 0),
       ].reduce(getEarlierDate),
-      toDate: getLastVisibleDate(content.items, [currentDate, view.selection.date]),
+      toDate: getLastVisibleDate(content.items, [
+        content.startDate,
+        currentDate,
+        view.selection.date,
+      ]),
     },
     labels: PLAN_LABELS,
     plan: {
