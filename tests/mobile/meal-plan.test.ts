@@ -129,6 +129,17 @@ describe('marking a meal', () => {
     await expectServerEntries(patient, [{ values: { kcal: 0, portionFactor: 0 } }]);
   });
 
+  test('a double tap on Skip does not undo it', async () => {
+    const { device } = await openMeal();
+    jest.spyOn(device.clock, 'getNow').mockReturnValue(new Date());
+
+    await pressControl('button', 'Skip');
+    await pressControl('button', 'Undo');
+    await pressControl('button', 'Back');
+
+    expect(await screen.findByRole('checkbox')).toBePartiallyChecked();
+  });
+
   test('an alternative is logged with its own name and calories', async () => {
     const alternative = { id: randomUUID(), title: 'Frittata', kcal: 410 };
     const { patient } = await openMeal({ alternatives: [alternative] });

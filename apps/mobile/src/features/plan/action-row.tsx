@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components';
 import { SPACING } from '../../theme';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 type ButtonProps = ComponentProps<typeof Button>;
 
@@ -13,9 +14,19 @@ export function ActionRow({
   secondary?: ButtonProps;
   primary: ButtonProps;
 }): ReactElement {
+  // Skip and Undo replace each other in the same position.
+  const handleSecondaryPress = useDoubleTapGuard(() => secondary?.onPress());
+
   return (
     <View style={styles.row}>
-      {secondary && <Button variant="outlined" {...secondary} style={styles.secondary} />}
+      {secondary && (
+        <Button
+          variant="outlined"
+          {...secondary}
+          onPress={handleSecondaryPress}
+          style={styles.secondary}
+        />
+      )}
       <Button icon="checkmark" {...primary} style={styles.primary} />
     </View>
   );
