@@ -7,6 +7,7 @@ import { TEST_CLINIC } from '../support/test-clinic';
 import { expect, expectNoAxeViolations, focusByTabbing, openMenuDialog, test } from './support';
 import {
   buildLunch,
+  confirmPublish,
   dragWithMouse,
   editItem,
   getButton,
@@ -15,6 +16,7 @@ import {
   getSavedDraft,
   MONDAY,
   openPlan,
+  openReview,
   submitDialog,
   TUESDAY,
 } from './support/plan-editor';
@@ -151,14 +153,16 @@ test('reorders the items of a cell by keyboard', async ({ page, staff, patient }
   expect(items).toMatchObject([{ title: 'Rye toast', slot: 'lunch' }, { title: 'Lentil soup' }]);
 });
 
-test('prints a week with each recipe once, in place of the editor', async ({
+test('prints a week with each recipe once, without the editor or its toasts', async ({
   page,
   staff,
   patient,
 }) => {
   const items = [MONDAY, TUESDAY].map((date) => buildLunch({ date, bodyMd: 'Rinse the lentils.' }));
-  await publishPlan(staff, patient.id, { items });
+  await saveDraft(staff, patient.id, { items });
   await openPlan(page, patient);
+  await openReview(page);
+  await confirmPublish(page, 1);
 
   await page.emulateMedia({ media: 'print' });
   await page.evaluate(() => window.dispatchEvent(new Event('beforeprint')));
@@ -166,7 +170,8 @@ test('prints a week with each recipe once, in place of the editor', async ({
   const printedWeek = page.getByRole('article', { name: 'Printed week' });
   await expect(printedWeek.getByRole('definition')).toHaveCount(2);
   await expect(printedWeek.getByText('Rinse the lentils.')).toHaveCount(1);
-  await expect(page.getByRole('button')).toHaveCount(0);
+  // A retrying assertion would pass once the toast closes.
+  expect(await page.getByRole('button').count()).toBe(0);
 });
 
 test.describe('a past day', () => {

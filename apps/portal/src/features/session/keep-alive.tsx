@@ -4,6 +4,8 @@ import { createPortal } from 'react-dom';
 
 const pageContainer = document.createElement('div');
 const overlayContainer = document.createElement('div');
+// Mantine marks its own container this way, and the print styles hide it by that attribute.
+overlayContainer.dataset.portal = 'true';
 const overlayTheme = { components: { Portal: { defaultProps: { target: overlayContainer } } } };
 
 function attachContainers(parent: HTMLElement | null): void {
