@@ -133,6 +133,18 @@
   color: var(--color-accent);
 }
 
+/* These buttons are drawn at 28 px to fit a cell. Their pointer target is 44 px. */
+.grid button[aria-haspopup] {
+  overflow: visible;
+}
+
+.grid button[aria-haspopup]::after,
+.addButton:not(:only-child)::after {
+  content: '';
+  position: absolute;
+  inset: calc(50% - 1.375rem);
+}
+
 .addButton:active {
   background: var(--color-accent-muted);
 }
