@@ -5,6 +5,7 @@ import {
   createMealEntry,
   createTemplateItems,
   getDateInTimeZone,
+  getWeekRange,
   listDates,
 } from '@sorrel/domain';
 
@@ -96,21 +97,26 @@ test('applies a four-week template, changes one lunch and publishes in at most 1
 
 test('a breakfast keeps its date through repeated saves from America/Chicago', async ({
   page,
+  staff,
   patient,
 }) => {
-  await openPlan(page, patient);
-  await addItem(getCell(page, 'Breakfast', TUESDAY), { Name: 'Oatmeal', 'Calories (kcal)': '350' });
+  const date = '2027-01-12';
+  // A first version is editable from its start date, even when that date has passed.
+  await saveDraft(staff, patient.id, { startDate: date });
+  await openPlan(page, patient, date);
+  await addItem(getCell(page, 'Breakfast', date), { Name: 'Oatmeal', 'Calories (kcal)': '350' });
 
   for (const kcal of ['360', '370']) {
     await waitUntilSaved(page);
-    await openPlan(page, patient);
+    await openPlan(page, patient, date);
     await editItem(page, 'Oatmeal', { 'Calories (kcal)': kcal });
   }
   await openReview(page);
   await confirmPublish(page, 1);
 
-  await expect(getCell(page, 'Breakfast', TUESDAY)).toContainText('Oatmeal');
-  expect(await getPatientPlan(patient)).toMatchObject({ items: [{ date: TUESDAY, kcal: 370 }] });
+  await expect(getCell(page, 'Breakfast', date)).toContainText('Oatmeal');
+  const deliveredPlan = await staff.api.getResolvedPlan(patient.id, getWeekRange(date));
+  expect(deliveredPlan).toMatchObject({ items: [{ date, kcal: 370 }] });
 });
 
 test('publishes the note to the patient', async ({ page, staff, patient }) => {
