@@ -15,7 +15,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { hasErrorReason } from './describe-error';
 import { staffApi } from './staff-api';
 
 type PatientMutation<Input = void> = UseMutationResult<Patient, Error, Input>;
@@ -72,15 +71,7 @@ export function useUpdateCareTeamMutation(patientId: string): PatientMutation<Ca
 }
 
 export function useResendInvitationMutation(patientId: string): PatientMutation {
-  return usePatientMutation(async () => {
-    try {
-      return await staffApi.resendInvitation(patientId);
-    } catch (error) {
-      // The request has no input, so this reason means that her status is no longer `invited`.
-      if (hasErrorReason(error, 'validation_failed')) return staffApi.getPatient(patientId);
-      throw error;
-    }
-  });
+  return usePatientMutation(() => staffApi.resendInvitation(patientId));
 }
 
 export function useDeactivatePatientMutation(patientId: string): PatientMutation {
