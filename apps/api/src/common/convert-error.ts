@@ -20,10 +20,12 @@ export function convertError(error: unknown): ApiException {
   }
   const status = getHttpStatus(error);
   if (status === 404) return new ApiException('not_found', 'No route matches the request');
-  if (status === 413)
+  if (status === 413) {
     return new ApiException('payload_too_large', "body: exceeds the route's size limit");
+  }
   if (status === 429) return new ApiException('rate_limited', 'The request rate limit is exceeded');
-  if (status < 500)
+  if (status < 500) {
     return new ApiException('validation_failed', "The request's URL or body is malformed");
+  }
   return new ApiException('internal_error', 'An unexpected error occurred');
 }

@@ -73,8 +73,9 @@ export class LogEntriesService {
       getFirstRow(
         await this.database.select().from(logEntries).where(createEntryFilter(patientId, id)),
       );
-    if (row.source === 'health')
+    if (row.source === 'health') {
       throw new ApiException('forbidden', 'An imported entry is read-only');
+    }
     // NOTIFY serializes commits, so only a deletion, which must vanish for staff at once, sends one.
     if (row.deletedAt) await publishEvent(this.database, { type: 'record.changed', patientId });
     return toLogEntry(row);
