@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: 9,
   },
-  name: { flex: 1 },
+  // With proportional digits, "1 15 oz can" reads as "115 oz can".
+  name: { flex: 1, fontVariant: ['tabular-nums'] },
   checkedName: { textDecorationLine: 'line-through' },
   quantity: { maxWidth: '40%' },
 });

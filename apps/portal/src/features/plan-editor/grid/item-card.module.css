@@ -9,7 +9,7 @@
 
   position: relative;
   display: flex;
-  flex: 1;
+  flex: auto;
   flex-direction: column;
   gap: 0.25rem;
   min-width: 0;

@@ -13,6 +13,11 @@
   body:has(.page) [data-portal] {
     display: none;
   }
+
+  /* Padding after a full last page would print as a blank page. */
+  body:has(.page) {
+    --page-margin: 0;
+  }
 }
 
 .page {
@@ -77,7 +82,7 @@
 }
 
 .columns {
-  margin-block: 8pt;
+  margin-top: 8pt;
   columns: 2;
   column-gap: 20pt;
 }
