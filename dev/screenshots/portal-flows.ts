@@ -1,0 +1,83 @@
+import { PATIENT_ACCOUNTS, STAFF_ACCOUNTS } from '../seed/content/accounts';
+import type { Recorder } from './recorder';
+import { editSamplePlan } from './sample-draft';
+import { submitSignInForm } from './sign-in';
+
+interface DialogTrigger {
+  button: string | RegExp;
+  /** The item to choose when `button` opens a menu. */
+  menuItem?: string;
+}
+
+async function captureDialogs(
+  { page, clickControl, captureScreen }: Recorder,
+  triggersByName: Record<string, DialogTrigger>,
+): Promise<void> {
+  const dialog = page.getByRole('dialog');
+  for (const [name, { button, menuItem }] of Object.entries(triggersByName)) {
+    await clickControl('button', button);
+    if (menuItem) await clickControl('menuitem', menuItem);
+    await captureScreen(name, await dialog.getByRole('heading').first().innerText());
+    await page.keyboard.press('Escape');
+    await dialog.waitFor({ state: 'hidden' });
+  }
+}
+
+async function capturePatientTabs(recorder: Recorder, patientId: string): Promise<void> {
+  for (const tab of ['progress', 'logs', 'journal', 'messages', 'plan']) {
+    await recorder.page.goto(`/patients/${patientId}/${tab}`);
+    await recorder.captureScreen(tab, 'Care team');
+  }
+}
+
+async function captureHistoryPatient(recorder: Recorder): Promise<void> {
+  const patientId = PATIENT_ACCOUNTS.history.id;
+  await capturePatientTabs(recorder, patientId);
+  await captureDialogs(recorder, {
+    'plan-review': { button: 'Review and publish' },
+    'plan-history': { button: 'History' },
+    'plan-targets': { button: 'Edit targets' },
+    'plan-copy-week': { button: 'Copy week' },
+    'plan-save-template': { button: 'More plan actions', menuItem: 'Save week as template' },
+    'plan-item': { button: /^Apple and walnuts/ },
+    'patient-edit': { button: 'Manage patient', menuItem: 'Edit details and allergens' },
+    'patient-care-team': { button: 'Manage patient', menuItem: 'Change care team' },
+    'patient-deactivate': { button: 'Manage patient', menuItem: 'Deactivate' },
+  });
+  await recorder.page.goto(`/patients/${patientId}/progress?view=table`);
+  await recorder.captureScreen('progress-table', 'Care team');
+}
+
+/** Every page and main dialog, with a patient who has a draft and 90 days of records. */
+export async function captureFullPortal(recorder: Recorder): Promise<void> {
+  const { page, clickControl, captureScreen } = recorder;
+  await editSamplePlan('draft');
+  await page.goto('/');
+  await captureScreen('sign-in', 'Sign in to your clinic');
+  await submitSignInForm(page, STAFF_ACCOUNTS.admin.email);
+  await captureScreen('patients', PATIENT_ACCOUNTS.history.name);
+  await captureDialogs(recorder, { 'patients-invite': { button: 'Invite patient' } });
+  await captureHistoryPatient(recorder);
+
+  await clickControl('link', 'Templates');
+  await captureScreen('templates', 'New template');
+  await clickControl('link', /^Four-week foundations/);
+  await captureScreen('template', 'Copy week');
+  await clickControl('link', 'Staff');
+  await captureScreen('staff', STAFF_ACCOUNTS.coach.email);
+  await captureDialogs(recorder, { 'staff-add': { button: 'Add staff member' } });
+  await page.goto('/audit');
+  await captureScreen('audit', PATIENT_ACCOUNTS.history.name);
+  await page.goto('/account');
+  await captureScreen('account', 'Add a passkey');
+  await page.goto('/unknown');
+  await captureScreen('not-found', 'not found');
+}
+
+/** The tabs of a patient without a plan or records, and a new template. */
+export async function captureEmptyPortal(recorder: Recorder): Promise<void> {
+  await recorder.page.goto('/templates/new');
+  await submitSignInForm(recorder.page, STAFF_ACCOUNTS.admin.email);
+  await recorder.captureScreen('template', 'Copy week');
+  await capturePatientTabs(recorder, PATIENT_ACCOUNTS.invited.id);
+}
