@@ -78,8 +78,15 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
-    // Health Connect's client library requires Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect's client library requires Android 8.
+        android: { minSdkVersion: 26 },
+        // An app built with Xcode 27 crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['./plugins/with-health-privacy-link', { url: 'sorrel://health-privacy' }],
     [
       'expo-local-authentication',
@@ -89,7 +96,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Sorrel sends the photos that you choose to your care team.',
-        cameraPermission: false,
+        // The App Store requires this string because the library links the camera API.
+        cameraPermission: 'Sorrel does not use the camera.',
         microphonePermission: false,
       },
     ],

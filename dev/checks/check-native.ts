@@ -11,6 +11,7 @@ const EXPECTED_ENTITLEMENTS = {
 };
 
 const EXPECTED_USAGE_KEYS = [
+  'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSHealthShareUsageDescription',
   'NSHealthUpdateUsageDescription',
@@ -61,7 +62,11 @@ for (const key of usageKeys) {
   assert.match(String(infoPlist[key]), /^Sorrel /, `${key} has a library's default text`);
 }
 assert.deepEqual(entitlements, EXPECTED_ENTITLEMENTS);
-console.log('iOS: the entitlements and usage strings are as expected.');
+assert.ok(
+  infoPlist.UIApplicationSceneManifest,
+  'Info.plist must declare UIApplicationSceneManifest',
+);
+console.log('iOS: the entitlements, usage strings and scene manifest are as expected.');
 
 assert.deepEqual(listMergedPermissions(), EXPECTED_PERMISSIONS);
 assert.equal(

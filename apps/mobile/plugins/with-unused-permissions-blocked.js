@@ -6,6 +6,8 @@ const UNUSED_PERMISSIONS = [
   // expo-file-system, expo-image and expo-image-picker. The system photo picker needs neither.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-image-picker. Sorrel only picks existing photos.
+  'android.permission.CAMERA',
   // netinfo, which omits the Wi-Fi details without it.
   'android.permission.ACCESS_WIFI_STATE',
   // expo-notifications, to restore scheduled local notifications.
