@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { aesDecryptAsync } from 'expo-crypto';
 
 import { createNativeCacheStorage } from './native-cache-storage';
 
@@ -23,7 +24,13 @@ jest.mock('expo-crypto', () => {
     },
     // Like Android's implementation, it fails for a base64 string.
     AESSealedData: {
-      fromCombined: (bytes) => ({ iv: bytes.subarray(0, 12), ciphertext: bytes.subarray(12) }),
+      fromCombined: (bytes) => ({
+        iv: bytes.subarray(0, 12),
+        ciphertext: bytes.subarray(12),
+        combinedSize: bytes.length,
+        ivSize: 12,
+        tagSize: 16,
+      }),
     },
     aesEncryptAsync: async (plaintext, { cryptoKey }) => {
       const iv = randomBytes(12);
@@ -31,10 +38,12 @@ jest.mock('expo-crypto', () => {
       const combined = Buffer.concat([iv, Buffer.from(ciphertext)]);
       return { combined: async (encoding) => combined.toString(encoding) };
     },
-    aesDecryptAsync: async ({ iv, ciphertext }, { cryptoKey }) =>
-      new Uint8Array([
-        ...Buffer.from(await subtle.decrypt({ name: 'AES-GCM', iv }, cryptoKey, ciphertext)),
-      ]),
+    aesDecryptAsync: jest.fn(
+      async ({ iv, ciphertext }, { cryptoKey }) =>
+        new Uint8Array([
+          ...Buffer.from(await subtle.decrypt({ name: 'AES-GCM', iv }, cryptoKey, ciphertext)),
+        ]),
+    ),
   };
 });
 
@@ -55,6 +64,16 @@ test('a value is readable after a restart', async () => {
   const value = await createNativeCacheStorage(secureStorage).getItem('entry');
 
   expect(value).toBe('Crème fraîche 🥣');
+});
+
+test('the zero bytes that Android 8 and 9 append to a decrypted value are removed', async () => {
+  const storage = createNativeCacheStorage(createSecureStorage());
+  await storage.setItem('entry', 'true');
+  aesDecryptAsync.mockResolvedValueOnce(
+    new Uint8Array([...Buffer.from('true'), ...Buffer.alloc(16)]),
+  );
+
+  expect(await storage.getItem('entry')).toBe('true');
 });
 
 test('AsyncStorage holds no plaintext', async () => {

@@ -35,7 +35,10 @@ export function createNativeCacheStorage(secureStorage: SecureStorage): CacheSto
       if (ciphertext === null) return null;
       // Android's fromCombined accepts only bytes, although its type also allows base64.
       const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-      return new TextDecoder().decode(await aesDecryptAsync(sealedData, await getEncryptionKey()));
+      const plaintext = await aesDecryptAsync(sealedData, await getEncryptionKey());
+      // On Android 8 and 9, aesDecryptAsync appends as many zero bytes as the tag has.
+      const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+      return new TextDecoder().decode(plaintext.slice(0, plaintextSize));
     },
     setItem: async (key, value) => {
       const plaintext = new TextEncoder().encode(value);
