@@ -12,3 +12,11 @@ test("the time zone follows the system's setting without a restart", () => {
 
   expect([clock.getTimeZone(), clock.getTimeZone()]).toEqual(['America/New_York', 'Europe/Berlin']);
 });
+
+test("a zone name that Intl rejects is replaced by the engine's default zone", () => {
+  getCalendars.mockReturnValueOnce([{ timeZone: 'Unknown/Zone' }]);
+
+  expect(createNativeClock().getTimeZone()).toBe(
+    new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
+});
