@@ -15,13 +15,17 @@ export function getDayInterval(date: CalendarDate, timeZone: string): TimeInterv
   return getRangeInterval({ fromDate: date, toDate: date }, timeZone);
 }
 
+export function areIntervalsOverlapping(first: TimeInterval, second: TimeInterval): boolean {
+  return first.start < second.end && first.end > second.start;
+}
+
 /** Returns the parts of `intervals` that lie within `bounds`. */
 export function clipIntervals<Interval extends TimeInterval>(
   intervals: readonly Interval[],
   bounds: TimeInterval,
 ): Interval[] {
   return intervals
-    .filter(({ start, end }) => start < bounds.end && end > bounds.start)
+    .filter((interval) => areIntervalsOverlapping(interval, bounds))
     .map((interval) => ({
       ...interval,
       start: interval.start < bounds.start ? bounds.start : interval.start,

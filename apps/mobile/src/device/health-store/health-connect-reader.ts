@@ -1,4 +1,5 @@
 import {
+  areIntervalsOverlapping,
   MINUTE_MS,
   type DailyTotalType,
   type HealthReader,
@@ -18,13 +19,12 @@ import {
   type RecordType,
 } from 'react-native-health-connect';
 
-const SLEEP_STAGES: Partial<Record<number, SleepInterval['stage']>> = {
-  [SleepStageType.UNKNOWN]: 'in_bed',
-  [SleepStageType.SLEEPING]: 'asleep',
-  [SleepStageType.LIGHT]: 'asleep',
-  [SleepStageType.DEEP]: 'asleep',
-  [SleepStageType.REM]: 'asleep',
-};
+const ASLEEP_STAGES: number[] = [
+  SleepStageType.SLEEPING,
+  SleepStageType.LIGHT,
+  SleepStageType.DEEP,
+  SleepStageType.REM,
+];
 
 const ACTIVITY_TYPES = new Map<number, string>(
   Object.entries(ExerciseType)
@@ -97,16 +97,28 @@ async function readWorkoutSamples(interval: TimeInterval): Promise<WorkoutSample
   }));
 }
 
+function hasStages({ stages = [] }: RecordResult<'SleepSession'>): boolean {
+  return stages.some(({ stage }) => stage !== SleepStageType.UNKNOWN);
+}
+
+function parseInterval(period: { startTime: string; endTime: string }): TimeInterval {
+  return { start: new Date(period.startTime), end: new Date(period.endTime) };
+}
+
 async function readSleepIntervals(interval: TimeInterval): Promise<SleepInterval[]> {
   const sessions = await readAllRecords('SleepSession', interval);
-  // A session without stages counts as time in bed, so another source's stages take precedence.
-  const stages = sessions.flatMap(({ stages, startTime, endTime }) =>
-    stages?.length ? stages : [{ stage: SleepStageType.UNKNOWN, startTime, endTime }],
-  );
-  return stages.flatMap(({ stage: code, startTime, endTime }) => {
-    const stage = SLEEP_STAGES[code];
-    return stage ? [{ stage, start: new Date(startTime), end: new Date(endTime) }] : [];
-  });
+  const asleepStages = sessions
+    .flatMap(({ stages = [] }) => stages)
+    .filter(({ stage }) => ASLEEP_STAGES.includes(stage))
+    .map(parseInterval);
+  // A session without stages, such as a nap, counts in full unless another source has its stages.
+  const stagedSessions = sessions.filter(hasStages).map(parseInterval);
+  const unstagedSessions = sessions
+    .map(parseInterval)
+    .filter(
+      (session) => !stagedSessions.some((staged) => areIntervalsOverlapping(session, staged)),
+    );
+  return [...asleepStages, ...unstagedSessions].map((period) => ({ ...period, stage: 'asleep' }));
 }
 
 export const healthConnectReader: HealthReader = {

@@ -183,6 +183,16 @@ describe('sleep', () => {
     expect(await readSleepMinutes()).toBe(480);
   });
 
+  it('adds a night without stages to a nap with stages', async () => {
+    const nap = { startTime: '2027-01-10T19:00:00Z', endTime: '2027-01-10T19:30:00Z' };
+    mockRecords(
+      { ...NIGHT, stages: [] },
+      { ...nap, stages: [{ ...nap, stage: SleepStageType.LIGHT }] },
+    );
+
+    expect(await readSleepMinutes()).toBe(510);
+  });
+
   it("prefers one source's stages to another source's session without stages", async () => {
     mockRecords({ ...NIGHT, stages: [] }, createSleepSession(SleepStageType.AWAKE));
 
