@@ -27,6 +27,11 @@ function importSteps(count) {
   return importEntries('steps', [buildSample('steps:2027-01-20', { count })]);
 }
 
+async function shareWaterFromNewPhone() {
+  patient.api = (await app.signInPatient(patient.email)).api;
+  await patient.api.putHealthConsent('water', { granted: true });
+}
+
 async function listStoredValues() {
   const { items } = await app.admin.api.listLogEntries(patient.id, RANGE);
   return items.map((entry) => entry.values);
@@ -66,7 +71,10 @@ test('an empty read keeps the stored samples', async () => {
 });
 
 test('a sample that was deleted at the source is removed', async () => {
-  await importEntries('water', [buildSample('a', { ml: 250 }), buildSample('b', { ml: 500 })]);
+  await importEntries('water', [
+    buildSample('a', { ml: 250 }, '2027-01-18T12:00:00Z'),
+    buildSample('b', { ml: 500 }),
+  ]);
 
   await importEntries('water', [buildSample('b', { ml: 500 })]);
 
@@ -82,6 +90,33 @@ test('a read keeps the samples outside its range', async () => {
   });
 
   expect(await listStoredValues()).toEqual([{ ml: 500 }, { ml: 250 }]);
+});
+
+test('a read after travel keeps a sample that the new time zone moves out of its range', async () => {
+  const tokyoMorning = getEntryTime(new Date('2027-01-17T07:00:00+09:00'), 'Asia/Tokyo');
+  await importEntries('water', [{ externalId: 'a', values: { ml: 250 }, ...tokyoMorning }]);
+
+  await importEntries('water', [buildSample('b', { ml: 500 })]);
+
+  expect(await listStoredValues()).toEqual([{ ml: 500 }, { ml: 250 }]);
+});
+
+test("a new phone keeps the previous phone's samples on dates for which it has none", async () => {
+  await importEntries('water', [buildSample('a', { ml: 250 }, '2027-01-18T12:00:00Z')]);
+  await shareWaterFromNewPhone();
+
+  await importEntries('water', [buildSample('b', { ml: 500 })]);
+
+  expect(await listStoredValues()).toEqual([{ ml: 500 }, { ml: 250 }]);
+});
+
+test('a sample that a new phone restored under another id is not counted twice', async () => {
+  await importEntries('water', [buildSample('a', { ml: 250 })]);
+  await shareWaterFromNewPhone();
+
+  await importEntries('water', [buildSample('restored-a', { ml: 250 })]);
+
+  expect(await listStoredValues()).toEqual([{ ml: 250 }]);
 });
 
 test('a sample outside the limits is skipped without failing the others', async () => {

@@ -39,12 +39,17 @@ export class HealthService {
     { granted }: HealthConsentInput,
   ): Promise<HealthConsent> {
     return this.database.transaction(async (transaction) => {
-      const { id, healthConsents } = await lockPatientSession(transaction, principal);
+      const { id, healthConsents, changeSequence } = await lockPatientSession(
+        transaction,
+        principal,
+      );
       const sessionId = granted ? principal.sessionId : null;
       const storedConsent = healthConsents[type];
       // Another session reads another health store, so its import starts as a first sync.
       const consent: StoredHealthConsent =
-        storedConsent?.sessionId === sessionId ? storedConsent : { sessionId, lastSyncAt: null };
+        storedConsent?.sessionId === sessionId
+          ? storedConsent
+          : { sessionId, lastSyncAt: null, grantSequence: changeSequence };
       const patient = await updatePatientRow(transaction, id, {
         healthConsents: { ...healthConsents, [type]: consent },
       });
@@ -56,11 +61,11 @@ export class HealthService {
     principal: PatientPrincipal,
     healthImport: HealthImport,
   ): Promise<HealthImportResult> {
-    const { sessionId } = principal;
     const { type } = healthImport;
     return this.database.transaction(async (transaction) => {
       const patient = await lockPatientRow(transaction, principal.patient.id);
-      if (patient.healthConsents[type]?.sessionId !== sessionId) {
+      const consent = patient.healthConsents[type];
+      if (consent?.sessionId !== principal.sessionId) {
         throw new ApiException(
           'consent_required',
           `This session has not been granted type ${type}`,
@@ -68,18 +73,23 @@ export class HealthService {
       }
       const now = getTimestamp(this.clock);
       const lastSyncAt = getSyncEnd(healthImport, patient.timeZone, now);
-      const { entries, skippedCount } = parseHealthImport(healthImport, this.clock.getNow());
+      const parsedImport = parseHealthImport(healthImport, this.clock.getNow());
       const stamp = {
         patientId: patient.id,
         changeSequence: patient.changeSequence + 1,
         updatedAt: now,
       };
-      const changedRowCount = await storeImportedEntries(transaction, healthImport, entries, stamp);
+      const changedRowCount = await storeImportedEntries(
+        transaction,
+        parsedImport,
+        stamp,
+        consent.grantSequence,
+      );
       await updatePatientRow(transaction, patient.id, {
         changeSequence: changedRowCount > 0 ? stamp.changeSequence : patient.changeSequence,
-        healthConsents: { ...patient.healthConsents, [type]: { sessionId, lastSyncAt } },
+        healthConsents: { ...patient.healthConsents, [type]: { ...consent, lastSyncAt } },
       });
-      return { lastSyncAt, skippedCount };
+      return { lastSyncAt, skippedCount: parsedImport.skippedCount };
     });
   }
 }

@@ -34,13 +34,16 @@ export const HEALTH_TYPE_RULES: Record<HealthType, HealthTypeRule> = {
   workouts: { logType: 'activity', valuesSchema: activityValuesSchema, isDailyTotal: false },
 };
 
-export type ImportedEntry = EntryTime & { externalId: string; values: LogEntry['values'] };
+type ImportedEntry = EntryTime & { externalId: string; values: LogEntry['values'] };
 
-/** Returns the valid entries, one per `externalId`, and the number of invalid ones. */
-export function parseHealthImport(
-  healthImport: HealthImport,
-  now: Date,
-): { entries: ImportedEntry[]; skippedCount: number } {
+export interface ParsedHealthImport extends Omit<HealthImport, 'entries'> {
+  /** The valid entries, one per `externalId`. */
+  entries: ImportedEntry[];
+  /** The number of invalid entries. */
+  skippedCount: number;
+}
+
+export function parseHealthImport(healthImport: HealthImport, now: Date): ParsedHealthImport {
   const { valuesSchema, isDailyTotal } = HEALTH_TYPE_RULES[healthImport.type];
   const entriesByExternalId = new Map<string, ImportedEntry>();
   let skippedCount = 0;
@@ -54,5 +57,5 @@ export function parseHealthImport(
     const isEmptyTotal = isDailyTotal && Object.values(values).every((value) => value === 0);
     if (!isEmptyTotal) entriesByExternalId.set(entry.externalId, { ...entry, values });
   }
-  return { entries: [...entriesByExternalId.values()], skippedCount };
+  return { ...healthImport, entries: [...entriesByExternalId.values()], skippedCount };
 }

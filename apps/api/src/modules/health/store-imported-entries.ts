@@ -1,11 +1,11 @@
-import type { HealthImport, Timestamp } from '@sorrel/contracts';
-import { and, eq, isNotNull, notInArray, sql } from 'drizzle-orm';
+import type { Timestamp } from '@sorrel/contracts';
+import { and, eq, gt, inArray, isNotNull, notInArray, or, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/database';
 import { createUpsertSet } from '../../database/queries';
 import { logEntries } from '../log-entries/log-entries.table';
 import { createLogRangeFilter } from '../log-entries/log-entry-rows';
-import { HEALTH_TYPE_RULES, type ImportedEntry } from './parse-health-import';
+import { HEALTH_TYPE_RULES, type ParsedHealthImport } from './parse-health-import';
 
 interface RowStamp {
   patientId: string;
@@ -28,17 +28,12 @@ const UPDATED_FIELDS = [
 const isEntryChanged = sql`(${logEntries.at}, ${logEntries.values}, ${logEntries.deletedAt})
   is distinct from (excluded.at, excluded.values, excluded.deleted_at)`;
 
-/** Returns the number of rows that changed. */
-export async function storeImportedEntries(
+async function upsertEntries(
   transaction: Transaction,
-  healthImport: HealthImport,
-  entries: ImportedEntry[],
+  { type, healthStoreType, entries }: ParsedHealthImport,
   stamp: RowStamp,
 ): Promise<number> {
-  // The operating system hides a denial as an empty read, so an empty read deletes nothing.
-  if (entries.length === 0) return 0;
-  const { logType, isDailyTotal } = HEALTH_TYPE_RULES[healthImport.type];
-  const { healthStoreType } = healthImport;
+  const { logType } = HEALTH_TYPE_RULES[type];
   const writtenRows = await transaction
     .insert(logEntries)
     .values(
@@ -57,21 +52,55 @@ export async function storeImportedEntries(
       setWhere: isEntryChanged,
     })
     .returning({ id: logEntries.id });
-  if (isDailyTotal) return writtenRows.length;
+  return writtenRows.length;
+}
 
-  // A stored sample that the read no longer contains was deleted in the health store.
+/** Deletes the stored samples that the read would contain if the health store still had them. */
+async function deleteMissingSamples(
+  transaction: Transaction,
+  healthImport: ParsedHealthImport,
+  stamp: RowStamp,
+  grantSequence: number,
+): Promise<number> {
+  const { type, healthStoreType, entries } = healthImport;
   const externalIds = entries.map((entry) => entry.externalId);
+  const localDates = entries.map((entry) => entry.localDate);
+  const utcOffsets = entries.map((entry) => entry.utcOffsetMinutes);
   const deletedRows = await transaction
     .update(logEntries)
     .set({ ...stamp, deletedAt: stamp.updatedAt })
     .where(
       and(
         createLogRangeFilter(stamp.patientId, healthImport),
-        eq(logEntries.type, logType),
+        eq(logEntries.type, HEALTH_TYPE_RULES[type].logType),
         eq(logEntries.healthStoreType, healthStoreType),
         notInArray(logEntries.externalId, externalIds),
+        // In another time zone the same dates cover other instants.
+        inArray(logEntries.utcOffsetMinutes, utcOffsets),
+        // A new phone may lack the previous one's samples, so it replaces only dates that it has.
+        or(gt(logEntries.changeSequence, grantSequence), inArray(logEntries.localDate, localDates)),
       ),
     )
     .returning({ id: logEntries.id });
-  return writtenRows.length + deletedRows.length;
+  return deletedRows.length;
+}
+
+/** Returns the number of rows that changed. */
+export async function storeImportedEntries(
+  transaction: Transaction,
+  healthImport: ParsedHealthImport,
+  stamp: RowStamp,
+  grantSequence: number,
+): Promise<number> {
+  // The operating system hides a denial as an empty read, so an empty read deletes nothing.
+  if (healthImport.entries.length === 0) return 0;
+  const writtenRowCount = await upsertEntries(transaction, healthImport, stamp);
+  if (HEALTH_TYPE_RULES[healthImport.type].isDailyTotal) return writtenRowCount;
+  const deletedRowCount = await deleteMissingSamples(
+    transaction,
+    healthImport,
+    stamp,
+    grantSequence,
+  );
+  return writtenRowCount + deletedRowCount;
 }

@@ -66,12 +66,9 @@ export class PasskeysService {
 
   async registerPasskey(accountId: string, registration: PasskeyRegistration): Promise<Passkey> {
     const credential = await this.verifyRegistration(accountId, registration);
-    if (!credential)
-      throw createFieldException(
-        'credential',
-        'invalid_value',
-        'does not answer a valid challenge',
-      );
+    if (!credential) {
+      throw createFieldException('credential', 'invalid_value', 'failed WebAuthn verification');
+    }
     const [passkey] = await this.database
       .insert(passkeys)
       .values({

@@ -23,6 +23,8 @@ export interface StoredHealthConsent {
   /** The session that may import the type, or null while the type is not shared. */
   sessionId: string | null;
   lastSyncAt: Timestamp | null;
+  /** The patient's `changeSequence` when the type was granted. Later imports are this session's. */
+  grantSequence: number;
 }
 
 // The row holds the whole profile, so the query that authenticates a request also answers a pull
