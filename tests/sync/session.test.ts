@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { startTestApp } from '../api/support/test-app';
 import { waitUntil } from '../support/wait-until';
@@ -19,6 +19,19 @@ test('a session is restored without the network', async () => {
   await device.restart();
 
   expect(device.getSession()).toMatchObject({ status: 'signed_in', isNewSignIn: false });
+});
+
+test('a launch with a locked keychain restores the session on foreground', async () => {
+  const getItem = vi.spyOn(device.secureStorage, 'getItem');
+  getItem.mockRejectedValue(new Error('User interaction is not allowed'));
+  await device.restart();
+  await device.refresh();
+  expect(device.getSession().status).toBe('signed_out');
+
+  getItem.mockRestore();
+  await device.refresh();
+
+  expect(device.getSession().status).toBe('signed_in');
 });
 
 test('a token that an earlier installation left in the keychain is cleared', async () => {

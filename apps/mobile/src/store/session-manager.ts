@@ -39,8 +39,11 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
   const store = createSessionStore(anonymousApi);
   const revoker = createSessionRevoker(adapters);
   const runTransition = pLimit(1);
+  let hasRestoreFailed = false;
 
   async function syncSession(): Promise<void> {
+    // iOS can launch the app in the background while the device, and so the keychain, is locked.
+    if (hasRestoreFailed) await runTransition(restoreSession);
     const revocation = ignoreError(revoker.revokeTokens());
     const { status, patientData } = store.getState();
     if (status === 'signed_in' && patientData) {
@@ -61,6 +64,15 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
     const patientData = await openPatientData(adapters, api, profile);
     const status = profile.disclaimerAcceptedAt ? 'signed_in' : 'disclaimer_required';
     store.setState({ status, endReason: null, token, api, patientData });
+  }
+
+  async function restoreSession(): Promise<void> {
+    hasRestoreFailed = false;
+    if (store.getState().token !== null) return;
+    const session = await ignoreError(readStoredSession(adapters));
+    hasRestoreFailed = session === undefined;
+    if (session) await openSession(session);
+    else store.setState({ status: 'signed_out' });
   }
 
   async function closeSession(endReason: SessionEndReason | null): Promise<void> {
@@ -122,9 +134,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
     syncSession,
     start: () =>
       runTransition(async () => {
-        const session = await ignoreError(readStoredSession(adapters));
-        if (session) await openSession(session);
-        else store.setState({ status: 'signed_out' });
+        await restoreSession();
         void syncSession();
       }),
     stop: () => runTransition(() => store.getState().patientData?.close([])),
