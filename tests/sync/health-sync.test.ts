@@ -136,7 +136,11 @@ describe('importing', () => {
     await shareTypes('steps');
     device.network.requests.length = 0;
 
-    await Promise.all([device.health.sync(), device.health.sync(), device.health.sync()]);
+    await Promise.all([
+      device.health.syncHealthData(),
+      device.health.syncHealthData(),
+      device.health.syncHealthData(),
+    ]);
 
     expect(device.network.requests).toEqual([IMPORT_REQUEST, 'GET /me/changes']);
   });
@@ -146,12 +150,12 @@ describe('importing', () => {
     await shareTypes('steps');
     device.network.requests.length = 0;
     let secondSync;
-    vi.spyOn(healthStore, 'connect').mockImplementationOnce(async () => {
-      secondSync = device.health.sync();
+    vi.spyOn(healthStore, 'connectStore').mockImplementationOnce(async () => {
+      secondSync = device.health.syncHealthData();
       return 'available';
     });
 
-    await device.health.sync();
+    await device.health.syncHealthData();
     await secondSync;
 
     const syncRequests = [IMPORT_REQUEST, 'GET /me/changes'];

@@ -15,7 +15,7 @@ export function createFakeBiometrics(): FakeBiometrics {
   let currentResult: AuthenticationResult = 'authenticated';
   return {
     promptMessages,
-    authenticate: (promptMessage) => {
+    authenticateUser: (promptMessage) => {
       promptMessages.push(promptMessage);
       return Promise.resolve(currentResult);
     },

@@ -67,7 +67,7 @@ export function createFakeHealthStore(clock: Clock): FakeHealthStore {
     deniedTypes: new Set(),
     failingTypes: new Set(),
     permissionRequests: [],
-    connect: () => Promise.resolve(store.availability),
+    connectStore: () => Promise.resolve(store.availability),
     requestPermissions: (types) => {
       store.permissionRequests.push(types);
       return Promise.resolve();

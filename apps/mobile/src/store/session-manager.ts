@@ -50,7 +50,7 @@ export function createSessionManager(adapters: DeviceAdapters): SessionManager {
       await patientData.actions.syncChanges();
       // Not part of every sync: two devices in different zones would overwrite each other forever.
       await patientData.actions.reportTimeZone();
-      await patientData.health.sync();
+      await patientData.health.syncHealthData();
     }
     await revocation;
   }

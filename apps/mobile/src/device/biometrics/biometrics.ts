@@ -3,5 +3,5 @@ export type AuthenticationResult = 'authenticated' | 'failed' | 'not_enrolled';
 
 export interface Biometrics {
   /** Shows the system's biometric prompt, which falls back to the device passcode. */
-  authenticate: (promptMessage: string) => Promise<AuthenticationResult>;
+  authenticateUser: (promptMessage: string) => Promise<AuthenticationResult>;
 }

@@ -12,7 +12,7 @@ it('authenticates with the passcode on a device without biometrics', async () =>
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
   authenticateAsync.mockResolvedValue({ success: true });
 
-  expect(await nativeBiometrics.authenticate('Unlock Sorrel')).toBe('authenticated');
+  expect(await nativeBiometrics.authenticateUser('Unlock Sorrel')).toBe('authenticated');
   expect(authenticateAsync).toHaveBeenCalledWith({
     promptMessage: 'Unlock Sorrel',
     disableDeviceFallback: false,
@@ -23,11 +23,11 @@ it('reports a canceled prompt as failed', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
   authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
 
-  expect(await nativeBiometrics.authenticate('Unlock Sorrel')).toBe('failed');
+  expect(await nativeBiometrics.authenticateUser('Unlock Sorrel')).toBe('failed');
 });
 
 it('reports a device without a screen lock as not enrolled', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
 
-  expect(await nativeBiometrics.authenticate('Unlock Sorrel')).toBe('not_enrolled');
+  expect(await nativeBiometrics.authenticateUser('Unlock Sorrel')).toBe('not_enrolled');
 });

@@ -3,7 +3,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import type { Biometrics } from './biometrics';
 
 export const nativeBiometrics: Biometrics = {
-  async authenticate(promptMessage) {
+  async authenticateUser(promptMessage) {
     // isEnrolledAsync would exclude a device that has only a passcode.
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'not_enrolled';
     const { success } = await authenticateAsync({ promptMessage, disableDeviceFallback: false });

@@ -59,7 +59,7 @@ describe('access', () => {
   it('initializes the client when Health Connect is available', async () => {
     getSdkStatus.mockResolvedValue(3);
 
-    expect(await healthConnectStore.connect()).toBe('available');
+    expect(await healthConnectStore.connectStore()).toBe('available');
     expect(initialize).toHaveBeenCalledTimes(1);
   });
 
@@ -69,7 +69,7 @@ describe('access', () => {
   ])('maps SDK status %i to %s without initializing', async (status, expectedAvailability) => {
     getSdkStatus.mockResolvedValue(status);
 
-    expect(await healthConnectStore.connect()).toBe(expectedAvailability);
+    expect(await healthConnectStore.connectStore()).toBe(expectedAvailability);
     expect(initialize).not.toHaveBeenCalled();
   });
 

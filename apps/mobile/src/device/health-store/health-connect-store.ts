@@ -23,7 +23,7 @@ const RECORD_TYPES: Record<HealthType, RecordType> = {
   workouts: 'ExerciseSession',
 };
 
-async function connect(): Promise<HealthAvailability> {
+async function connectStore(): Promise<HealthAvailability> {
   switch (await getSdkStatus()) {
     case SdkAvailabilityStatus.SDK_AVAILABLE:
       await initialize();
@@ -60,7 +60,7 @@ function openSettings(): Promise<void> {
 export const healthConnectStore: HealthStore = {
   ...healthConnectReader,
   storeType: 'health_connect',
-  connect,
+  connectStore,
   requestPermissions,
   getPermittedTypes,
   openSettings,

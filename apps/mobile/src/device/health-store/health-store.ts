@@ -4,10 +4,10 @@ import type { HealthReader } from '@sorrel/domain';
 /** `install_required` means that Health Connect is missing or outdated on a supported device. */
 export type HealthAvailability = 'available' | 'install_required' | 'unavailable';
 
-/** Call the other methods only after `connect` has resolved to `available`. */
+/** Call the other methods only after `connectStore` has resolved to `available`. */
 export interface HealthStore extends HealthReader {
   storeType: HealthStoreType;
-  connect: () => Promise<HealthAvailability>;
+  connectStore: () => Promise<HealthAvailability>;
   /** Shows the system's dialog for read access to `types`, which must not be empty. */
   requestPermissions: (types: readonly HealthType[]) => Promise<void>;
   /** HealthKit hides a denial: it lists every type, and reads of a denied type are empty. */

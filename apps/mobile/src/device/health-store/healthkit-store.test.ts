@@ -49,7 +49,7 @@ describe('access', () => {
   ])('maps isAvailable %s to %s', async (isAvailable, expectedAvailability) => {
     mockReply('isAvailable', isAvailable);
 
-    expect(await healthKitStore.connect()).toBe(expectedAvailability);
+    expect(await healthKitStore.connectStore()).toBe(expectedAvailability);
   });
 
   it.each([

@@ -49,7 +49,7 @@ function createQuery({ start, end }: TimeInterval): HealthInputOptions {
   return { startDate: start.toISOString(), endDate: end.toISOString() };
 }
 
-async function connect(): Promise<HealthAvailability> {
+async function connectStore(): Promise<HealthAvailability> {
   const isAvailable = await callHealthKit(z.boolean(), (callback) =>
     HealthKit.isAvailable(callback),
   );
@@ -124,7 +124,7 @@ async function readSleepIntervals(interval: TimeInterval): Promise<SleepInterval
 
 export const healthKitStore: HealthStore = {
   storeType: 'healthkit',
-  connect,
+  connectStore,
   requestPermissions,
   getPermittedTypes: () => Promise.resolve(healthTypeSchema.options),
   openSettings: () => Linking.openURL(HEALTH_APP_URL),

@@ -6,11 +6,11 @@ import { useAppLock } from './use-app-lock';
 
 /** Mount it once, after the navigator, while a patient is signed in. */
 export function AppLock(): ReactElement | null {
-  const { isLocked, isCovered, unlock } = useAppLock();
+  const { isLocked, isCovered, unlockApp } = useAppLock();
   if (!isLocked && !isCovered) return null;
   return (
     <LockOverlay>
-      {isLocked && <UnlockPrompt isAppActive={!isCovered} onUnlock={unlock} />}
+      {isLocked && <UnlockPrompt isAppActive={!isCovered} onUnlock={unlockApp} />}
     </LockOverlay>
   );
 }

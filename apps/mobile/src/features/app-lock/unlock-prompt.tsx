@@ -17,9 +17,9 @@ export function UnlockPrompt({ isAppActive, onUnlock }: UnlockPromptProps): Reac
   const { biometrics } = useDeviceAdapters();
   const hasPromptedRef = useRef(false);
 
-  async function authenticate(): Promise<void> {
+  async function authenticateUser(): Promise<void> {
     Keyboard.dismiss();
-    const result = await ignoreError(biometrics.authenticate(t('appLock.unlockPrompt')));
+    const result = await ignoreError(biometrics.authenticateUser(t('appLock.unlockPrompt')));
     // Removing the device's passcode requires that passcode, and leaves no other way to unlock.
     if (result === 'authenticated' || result === 'not_enrolled') onUnlock();
   }
@@ -28,7 +28,7 @@ export function UnlockPrompt({ isAppActive, onUnlock }: UnlockPromptProps): Reac
   const authenticateOnce = useEffectEvent(() => {
     if (hasPromptedRef.current) return;
     hasPromptedRef.current = true;
-    void authenticate();
+    void authenticateUser();
   });
 
   useEffect(() => {
@@ -46,7 +46,7 @@ export function UnlockPrompt({ isAppActive, onUnlock }: UnlockPromptProps): Reac
       <Button
         label={t('appLock.unlock')}
         icon="lock-open-outline"
-        onPress={() => void authenticate()}
+        onPress={() => void authenticateUser()}
         style={styles.button}
       />
     </View>

@@ -14,7 +14,7 @@ interface AppLockState {
   isLocked: boolean;
   /** True while the lock is on and the app is not active, as in the app switcher. */
   isCovered: boolean;
-  unlock: () => void;
+  unlockApp: () => void;
 }
 
 /** Screens stay mounted under the lock, so they check this before treating content as seen. */
@@ -50,5 +50,5 @@ export function useAppLock(): AppLockState {
     return () => subscription.remove();
   }, [clock, isEnabled, setUnlocked]);
 
-  return { isLocked, isCovered: isEnabled && isCovered, unlock: () => setUnlocked(true) };
+  return { isLocked, isCovered: isEnabled && isCovered, unlockApp: () => setUnlocked(true) };
 }

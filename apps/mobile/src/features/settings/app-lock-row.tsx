@@ -22,7 +22,7 @@ export function AppLockRow(): ReactElement {
 
   // Authenticating first proves that she will be able to unlock.
   async function enableLock(): Promise<void> {
-    const result = await biometrics.authenticate(t('appLock.enablePrompt'));
+    const result = await biometrics.authenticateUser(t('appLock.enablePrompt'));
     if (result === 'authenticated') {
       setUnlocked(true);
       await saveSetting(true);

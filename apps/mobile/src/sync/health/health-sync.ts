@@ -20,7 +20,7 @@ export interface HealthSyncState {
 export interface HealthSync {
   store: StoreApi<HealthSyncState>;
   /** Imports every type that this device shares, then pulls. Never rejects. */
-  sync: () => Promise<void>;
+  syncHealthData: () => Promise<void>;
   /** Asks for permission, records consent and starts a sync. Returns the types not permitted. */
   startSharing: (types: readonly HealthType[]) => Promise<HealthType[]>;
   stopSharing: (type: HealthType) => Promise<void>;
@@ -37,7 +37,7 @@ export function createHealthSync(context: HealthSyncContext): HealthSync {
   }
 
   async function connectHealthStore(): Promise<boolean> {
-    const availability = await healthStore.connect();
+    const availability = await healthStore.connectStore();
     store.setState({ availability });
     return availability === 'available';
   }
@@ -74,7 +74,7 @@ export function createHealthSync(context: HealthSyncContext): HealthSync {
   }
 
   // Syncs run one at a time, and requests made before one starts share it.
-  function sync(): Promise<void> {
+  function syncHealthData(): Promise<void> {
     queuedSync ??= runExclusive(() => {
       queuedSync = undefined;
       return ignoreError(syncSharedTypes());
@@ -91,9 +91,9 @@ export function createHealthSync(context: HealthSyncContext): HealthSync {
       setResult(type, isPermitted ? undefined : 'denied');
       if (isPermitted) await putConsent(type, true);
     }
-    void sync();
+    void syncHealthData();
     return types.filter((type) => !permittedTypes.includes(type));
   }
 
-  return { store, sync, startSharing, stopSharing: (type) => putConsent(type, false) };
+  return { store, syncHealthData, startSharing, stopSharing: (type) => putConsent(type, false) };
 }
