@@ -30,6 +30,7 @@ test('a patient receives the published items, note and author', async () => {
   const { plan } = await patient.api.getChanges({});
   expect(plan).toMatchObject({
     version: 1,
+    note: 'Welcome',
     notes: [{ note: 'Welcome' }],
     publishedByName: admin.name,
     items: [meal],

@@ -109,13 +109,13 @@ export type PlanNote = z.infer<typeof planNoteSchema>;
  * `items` replace the device's items from `fromDate` on. `targetPeriods` cover the whole history
  * window and replace all of the device's periods.
  */
-export const planUpdateSchema = planVersionSchema.omit({ effectiveFrom: true, note: true }).extend({
+export const planUpdateSchema = planVersionSchema.omit({ effectiveFrom: true }).extend({
   ...resolvedPlanSchema.shape,
   fromDate: calendarDateSchema,
   startDate: calendarDateSchema,
   /** The last date that has an item. */
   endDate: calendarDateSchema.nullable(),
-  /** The notes of all versions after the cursor, oldest first. */
+  /** The notes of all versions after the cursor, oldest first. `note` is the latest version's. */
   notes: z.array(planNoteSchema),
 });
 export type PlanUpdate = z.infer<typeof planUpdateSchema>;

@@ -122,7 +122,7 @@ export class ChangesService {
 
     const fromDate = getLaterDate(firstNewVersion.effectiveFrom, historyStart);
     const { items } = await resolvePlan(this.database, versions, { fromDate });
-    const { effectiveFrom, note, ...publication } = toPlanVersion(latestVersion);
+    const { effectiveFrom, ...publication } = toPlanVersion(latestVersion);
     return {
       ...publication,
       fromDate,
