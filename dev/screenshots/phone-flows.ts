@@ -1,31 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { PATIENT_ACCOUNTS } from '../seed/content/accounts';
-import { getDevSettings } from '../server/dev-settings';
+import { closeDetail, disconnectNetwork, openPreview, scrollToEnd } from './phone-actions';
 import type { Recorder } from './recorder';
 import { editSamplePlan } from './sample-draft';
 import { submitSignInForm } from './sign-in';
-
-// Metro builds the bundle during the first request.
-const BUNDLE_TIMEOUT_MS = 600_000;
-
-async function openPreview(page: Page): Promise<void> {
-  await page.goto(getDevSettings().urls.preview, { timeout: BUNDLE_TIMEOUT_MS });
-}
-
-function scrollToEnd(page: Page): Promise<void> {
-  return page.locator('div').evaluateAll((elements) => {
-    for (const element of elements) {
-      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
-    }
-  });
-}
-
-/** A tablet shows most details beside their list, without a Back button. */
-async function closeDetail(page: Page): Promise<void> {
-  const backButton = page.getByRole('button', { name: 'Back', exact: true });
-  if (await backButton.isVisible()) await backButton.click();
-}
 
 async function capturePlan({ page, clickControl, captureScreen }: Recorder): Promise<void> {
   await captureScreen('today', 'Meals');
@@ -40,7 +17,7 @@ async function capturePlan({ page, clickControl, captureScreen }: Recorder): Pro
   await closeDetail(page);
 
   await editSamplePlan('published');
-  await captureScreen('today-updated', 'Your plan was updated');
+  await captureScreen('today-updated', /\d\schanges/);
   await clickControl('button', /Your plan was updated/);
   await captureScreen('plan-changes', 'What changed');
   await closeDetail(page);
@@ -114,6 +91,23 @@ async function captureSettings({ page, clickControl, captureScreen }: Recorder):
   await captureScreen('settings-sign-out', 'Sign out?');
 }
 
+async function captureOfflineStates({
+  page,
+  clickControl,
+  captureScreen,
+}: Recorder): Promise<void> {
+  await disconnectNetwork(page);
+  await clickControl('tab', 'Messages');
+  await page.getByRole('textbox').fill('When will my plan be ready?');
+  await clickControl('button', 'Send');
+  await captureScreen('messages-offline', 'will send when connected');
+  await clickControl('tab', 'Today');
+  await clickControl('button', 'Log entry');
+  await clickControl('tab', 'Water');
+  await clickControl('button', 'Add 250 ml');
+  await captureScreen('today-offline', 'Pending');
+}
+
 /** The screens of a patient with a plan and 90 days of records. */
 export async function captureFullApp(recorder: Recorder): Promise<void> {
   const { page, clickControl, captureScreen } = recorder;
@@ -152,4 +146,5 @@ export async function captureEmptyApp(recorder: Recorder): Promise<void> {
     await clickControl('tab', tab);
     await captureScreen(tab.toLowerCase(), expectedText);
   }
+  await captureOfflineStates(recorder);
 }

@@ -33,17 +33,21 @@ async function capturePatientTabs(recorder: Recorder, patientId: string): Promis
 async function captureHistoryPatient(recorder: Recorder): Promise<void> {
   const patientId = PATIENT_ACCOUNTS.history.id;
   await capturePatientTabs(recorder, patientId);
+  await recorder.page.getByText('Programs').click();
   await captureDialogs(recorder, {
     'plan-review': { button: 'Review and publish' },
     'plan-history': { button: 'History' },
     'plan-targets': { button: 'Edit targets' },
     'plan-copy-week': { button: 'Copy week' },
     'plan-save-template': { button: 'More plan actions', menuItem: 'Save week as template' },
+    'plan-apply-template': { button: 'Add Starter week' },
     'plan-item': { button: /^Apple and walnuts/ },
     'patient-edit': { button: 'Manage patient', menuItem: 'Edit details and allergens' },
     'patient-care-team': { button: 'Manage patient', menuItem: 'Change care team' },
     'patient-deactivate': { button: 'Manage patient', menuItem: 'Deactivate' },
   });
+  await recorder.page.getByRole('row').last().scrollIntoViewIfNeeded();
+  await recorder.captureScreen('plan-end', 'Totals');
   await recorder.page.goto(`/patients/${patientId}/progress?view=table`);
   await recorder.captureScreen('progress-table', 'Care team');
 }

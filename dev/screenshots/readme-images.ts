@@ -1,10 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const README_IMAGE_DIRECTORY = 'docs/screenshots';
-const OVERVIEW_SCREENS = ['today', 'meal', 'progress-water', 'messages'];
+const OVERVIEW_SCREENS = ['today-updated', 'meal', 'progress-water', 'messages'];
 const FRAME = { width: 468, height: 1013, radius: 44, gap: 28 };
 const PNG_OPTIONS = { palette: true };
 
@@ -17,7 +17,7 @@ function createFrame(screenshotPath: string): Promise<Buffer> {
     .toBuffer();
 }
 
-async function saveImage(image: sharp.Sharp, fileName: string): Promise<void> {
+async function saveImage(image: Sharp, fileName: string): Promise<void> {
   await mkdir(README_IMAGE_DIRECTORY, { recursive: true });
   await image.png(PNG_OPTIONS).toFile(path.join(README_IMAGE_DIRECTORY, fileName));
 }

@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+
+import { getDevSettings } from '../server/dev-settings';
+
+// Metro builds the bundle during the first request.
+const BUNDLE_TIMEOUT_MS = 600_000;
+
+export async function openPreview(page: Page): Promise<void> {
+  await page.goto(getDevSettings().urls.preview, { timeout: BUNDLE_TIMEOUT_MS });
+}
+
+export function scrollToEnd(page: Page): Promise<void> {
+  return page.locator('div').evaluateAll((elements) => {
+    for (const element of elements) {
+      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+    }
+  });
+}
+
+/** A tablet shows most details beside their list, without a Back button. */
+export async function closeDetail(page: Page): Promise<void> {
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  if (await backButton.isVisible()) await backButton.click();
+}
+
+export async function disconnectNetwork(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Open dev panel' }).click();
+  await page.getByRole('switch', { name: 'Network' }).click();
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
+}
