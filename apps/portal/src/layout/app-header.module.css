@@ -24,6 +24,18 @@
   background: var(--color-accent-muted);
 }
 
+.clinicName {
+  flex: 1 1 0;
+  text-align: right;
+}
+
+/* Beside an admin's four links, only a fragment of the name would fit. */
+@media (width < 75em) {
+  .clinicName {
+    visibility: hidden;
+  }
+}
+
 @media print {
   .header {
     display: none;

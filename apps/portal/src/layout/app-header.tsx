@@ -44,7 +44,7 @@ export function AppHeader(): ReactNode {
           <IconNavLink key={link.to} {...link} className={classes.link} />
         ))}
       </nav>
-      <Text c="dimmed" flex="1 1 0" ta="right" truncate>
+      <Text c="dimmed" truncate className={classes.clinicName}>
         {clinic.name}
       </Text>
       <UserMenu />

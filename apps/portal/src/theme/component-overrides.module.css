@@ -4,7 +4,7 @@
   --mantine-font-size-sm: var(--mantine-font-size-md);
   --button-height-sm: var(--control-height);
   --input-height-sm: var(--control-height);
-  --input-padding-y-sm: 0.625rem;
+  --input-padding-y-sm: 0.6875rem;
 }
 
 .button {

@@ -11,7 +11,7 @@ export const LOG_TYPE_STYLES: Record<LogType, MetricStyle> = {
   water: METRIC_STYLES.waterMl,
   sleep: METRIC_STYLES.sleepMin,
   steps: METRIC_STYLES.stepCount,
-  active_energy: { ...METRIC_STYLES.kcalBurned, label: 'Active energy' },
+  active_energy: { ...METRIC_STYLES.kcalBurned, label: 'Active calories' },
 };
 
 export function getEntryName({ type, values }: LogEntry): string {

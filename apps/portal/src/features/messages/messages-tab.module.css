@@ -3,7 +3,7 @@
   flex: 1 1 0;
   flex-direction: column;
   align-self: center;
-  width: min(100%, 60rem);
+  width: min(100%, 62rem);
   min-height: 24rem;
   overflow: hidden;
 }

@@ -8,13 +8,23 @@
   background: var(--color-surface);
 }
 
+/* When a long name or allergy list needs the row, the tabs wrap below it. */
 .identity {
   display: flex;
-  flex: 1 1 22rem;
+  flex: auto;
   align-items: center;
   gap: 0.75rem;
   padding-block: 0.5625rem 0.625rem;
   overflow-wrap: anywhere;
+}
+
+.navigation {
+  display: flex;
+  align-items: center;
+  align-self: stretch;
+  gap: 0.5rem;
+  min-height: 3.25rem;
+  margin-left: auto;
 }
 
 @media (width < 75em) {

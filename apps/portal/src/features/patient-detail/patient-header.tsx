@@ -46,8 +46,10 @@ export function PatientHeader({ patient }: { patient: Patient }): ReactNode {
           <Text c="dimmed">{describePatient(patient)}</Text>
         </div>
       </div>
-      <PatientTabs unreadMessageCount={patient.unreadMessageCount} />
-      <PatientActions patient={patient} />
+      <div className={classes.navigation}>
+        <PatientTabs unreadMessageCount={patient.unreadMessageCount} />
+        <PatientActions patient={patient} />
+      </div>
     </div>
   );
 }

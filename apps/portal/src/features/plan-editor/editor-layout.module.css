@@ -10,7 +10,7 @@
   flex: 1;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 0.5rem;
+  gap: 0.125rem 0.5rem;
 }
 
 .toolbar button.historyButton {

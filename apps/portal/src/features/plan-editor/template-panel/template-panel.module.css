@@ -75,7 +75,7 @@
   .panel {
     grid-template-columns: minmax(0, 1fr) auto;
     align-items: center;
-    gap: 0.25rem 1rem;
+    gap: 0.5rem 1rem;
   }
 
   .controls {
@@ -99,10 +99,14 @@
     align-items: center;
     max-height: 6rem;
     margin-block: 0 -0.25rem;
+    padding-right: 2rem;
+    scroll-padding-right: 2rem;
+    mask-image: linear-gradient(to left, transparent, black 2rem);
   }
 
   .template {
-    flex: 0 0 15rem;
+    flex: 0 0 13.5rem;
+    align-self: stretch;
     margin-right: 0.75rem;
     padding-right: 0.75rem;
     border-right: var(--divider);

@@ -29,7 +29,8 @@ export function TargetsCard({ content, onChange }: TargetsCardProps): ReactNode 
           Daily targets
         </Title>
         <Text size="xs" c="dimmed">
-          {startDate > currentDate ? 'Starts' : 'Since'} {formatDate(startDate, 'monthDayYear')}
+          {startDate > currentDate ? 'Plan starts' : 'Plan began'}{' '}
+          {formatDate(startDate, 'monthDay')}
         </Text>
       </div>
       <ul className={classes.targets}>
