@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SIZE, SPACING, useTheme } from '../theme';
+import { RADIUS, SIZE, SPACING, useIsLargeText, useTheme } from '../theme';
 import { BUTTON_COLORS, type ButtonVariant } from './button-colors';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -31,6 +31,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { content, fill } = BUTTON_COLORS[variant];
   return (
     <Touchable
@@ -40,6 +41,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isLargeText && styles.largeText,
         isCompact && styles.compact,
         fill && { backgroundColor: colors[fill] },
         variant === 'outlined' && { borderWidth: 1, borderColor: colors.border },
@@ -47,7 +49,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
-      {!isLoading && icon && <Icon name={icon} size={21} color={content} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} size={21} color={content} />}
       <Text
         variant={isCompact ? 'label' : 'body'}
         weight="semibold"
@@ -70,8 +72,9 @@ const styles = StyleSheet.create({
     minHeight: SIZE.control,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
   },
+  largeText: { paddingHorizontal: SPACING.lg },
   compact: { gap: 6, minHeight: SIZE.touchTarget, paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SIZE, SPACING, useTheme, type TextVariant, type Tone } from '../theme';
+import { CompactText } from './compact-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -9,6 +10,8 @@ import { Touchable } from './touchable';
 interface ChipProps {
   label: string;
   labelVariant?: TextVariant;
+  /** For a chip of fixed width, whose label shrinks instead of wrapping. */
+  isCompact?: boolean;
   onPress: () => void;
   isSelected?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
@@ -23,6 +26,7 @@ interface ChipProps {
 export function Chip({
   label,
   labelVariant = 'label',
+  isCompact = false,
   onPress,
   isSelected = false,
   role = 'radio',
@@ -33,6 +37,7 @@ export function Chip({
   style,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const Label = isCompact ? CompactText : Text;
   return (
     <Touchable
       role={role}
@@ -42,14 +47,14 @@ export function Chip({
       style={[styles.chip, { backgroundColor: colors[isSelected ? 'accent' : fill] }, style]}
     >
       {icon && <Icon name={icon} size={19} color={isSelected ? 'onAccent' : tone} />}
-      <Text
+      <Label
         variant={labelVariant}
         weight="semibold"
         color={isSelected ? 'onAccent' : 'textPrimary'}
         style={styles.label}
       >
         {label}
-      </Text>
+      </Label>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACING, type Tone } from '../theme';
+import { SIZE, SPACING, useIsLargeText, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -31,9 +31,10 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={isIconAtTop && styles.topIcon}>
           <IconTile icon={icon} tone={tone} />
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../theme';
+import { SIZE, SPACING } from '../theme';
 import { Text } from './text';
 
 export interface ScreenTitleProps {
@@ -25,12 +25,14 @@ export function ScreenTitle({ title, subtitle, action }: ScreenTitleProps): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs, paddingLeft: SPACING.xs },
+  container: { gap: 2, paddingLeft: SPACING.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
+    // The title keeps its position whether or not the row has an action.
+    minHeight: SIZE.touchTarget,
   },
 });

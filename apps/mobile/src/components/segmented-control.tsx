@@ -29,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
         <Chip
           key={option.value}
           label={option.label}
+          isCompact
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.segment}

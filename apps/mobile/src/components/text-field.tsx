@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { SIZE, SPACING, TYPOGRAPHY, useTheme } from '../theme';
+import { COMPACT_FONT_SCALE, SIZE, SPACING, TYPOGRAPHY, useTheme } from '../theme';
 import { Field, type FieldProps } from './field';
 import { InputFrame } from './input-frame';
 import { Text } from './text';
@@ -53,7 +53,11 @@ export function TextField({
             inputStyle,
           ]}
         />
-        {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
+        {suffix ? (
+          <Text color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {suffix}
+          </Text>
+        ) : null}
       </InputFrame>
     </Field>
   );

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CompactText, Icon, Text, Touchable, type IconName } from '../components';
-import { RADIUS, useTheme } from '../theme';
+import { RADIUS, useLayout, useTheme } from '../theme';
 
 const MAX_BADGE_COUNT = 9;
+// Above this text scale, adjacent labels touch.
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 interface TabBarItemProps {
   label: string;
@@ -24,6 +26,7 @@ export function TabBarItem({
 }: TabBarItemProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
@@ -53,7 +56,13 @@ export function TabBarItem({
           </View>
         )}
       </View>
-      <CompactText variant="caption" weight={isSelected ? 'semibold' : 'regular'} color={color}>
+      <CompactText
+        variant="caption"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={isNarrow && styles.narrowLabel}
+      >
         {label}
       </CompactText>
     </Touchable>
@@ -70,6 +79,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: RADIUS.pill,
   },
+  narrowLabel: { fontSize: 11 },
   badge: {
     position: 'absolute',
     top: -6,

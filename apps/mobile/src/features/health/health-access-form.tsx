@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Callout, Footnote, ListCard, ScreenTitle, SwitchRow } from '../../components';
+import { Button, Callout, Footnote, ListCard, SwitchRow } from '../../components';
 import { describeError } from '../../i18n';
 import { useHealthSyncState, useProfile } from '../../store';
 import { findHealthConsent } from '../../sync/health/health-consents';
@@ -44,7 +44,6 @@ export function HealthAccessForm({
 
   return (
     <>
-      <ScreenTitle title={t('health.access.title')} subtitle={t('health.access.subtitle')} />
       <HealthStoreNotice />
       {availability === 'available' && (
         <ListCard>

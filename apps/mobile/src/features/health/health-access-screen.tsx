@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen, OpenAppButton, useToast } from '../../components';
+import { DetailScreen, OpenAppButton, Text, useToast } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
 import { useHealthSyncState } from '../../store';
 import { HealthAccessForm } from './health-access-form';
@@ -15,7 +15,8 @@ export function HealthAccessScreen(): ReactElement {
   const { availability } = useHealthSyncState();
   const storeName = useHealthStoreName();
   return (
-    <DetailScreen>
+    <DetailScreen title={t('health.access.title')}>
+      <Text color="textSecondary">{t('health.access.subtitle')}</Text>
       <HealthAccessForm
         note={t('health.keptDataNote')}
         submitLabel={t('common.save')}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen, IconButton } from '../../components';
+import { DetailScreen, IconButton, ScreenTitle } from '../../components';
 import { useSessionActions } from '../../store';
 import { HealthAccessForm } from './health-access-form';
 
@@ -21,6 +21,7 @@ export function HealthOnboardingScreen(): ReactElement {
         />
       }
     >
+      <ScreenTitle title={t('health.access.title')} subtitle={t('health.access.subtitle')} />
       <HealthAccessForm
         note={t('health.access.note')}
         submitLabel={t('common.continue')}

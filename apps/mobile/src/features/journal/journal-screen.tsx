@@ -40,11 +40,7 @@ export function JournalScreen(): ReactElement {
   function renderEmptyList(): ReactElement | null {
     if (!hasSynced) return isLoading ? <LoadingState /> : null;
     return (
-      <EmptyState
-        icon="book-outline"
-        title={t('journal.emptyTitle')}
-        message={t('journal.emptyMessage')}
-      />
+      <EmptyState icon="book" title={t('journal.emptyTitle')} message={t('journal.emptyMessage')} />
     );
   }
 

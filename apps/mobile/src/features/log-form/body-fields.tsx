@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, Text } from '../../components';
-import { SPACING } from '../../theme';
+import { SPACING, useIsLargeText } from '../../theme';
 import { NumberField } from './number-field';
 import { rowStyles } from './row-styles';
 import type { LogFormControlProps } from './use-log-form';
@@ -15,6 +15,7 @@ const BODY_FIELD_NAMES = ['weight', 'waist', 'bpSys', 'bpDia'] as const;
 export function BodyFields({ control }: LogFormControlProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
+  const isLargeText = useIsLargeText();
   const fieldProps = { control, dependentNames: BODY_FIELD_NAMES };
   return (
     <>
@@ -25,25 +26,27 @@ export function BodyFields({ control }: LogFormControlProps): ReactElement {
         labelNote={t('logForm.bloodPressureNote')}
         error={(errors.bpSys ?? errors.bpDia)?.message}
       >
-        <View style={rowStyles.row}>
+        <View style={isLargeText ? styles.stack : rowStyles.row}>
           <NumberField
             {...fieldProps}
             name="bpSys"
             isLabelHidden
             isErrorHidden
             suffix={t('logForm.upper')}
-            style={rowStyles.cell}
+            style={!isLargeText && rowStyles.cell}
           />
-          <Text aria-hidden variant="heading" color="textSecondary" style={styles.separator}>
-            /
-          </Text>
+          {!isLargeText && (
+            <Text aria-hidden variant="heading" color="textSecondary" style={styles.separator}>
+              /
+            </Text>
+          )}
           <NumberField
             {...fieldProps}
             name="bpDia"
             isLabelHidden
             isErrorHidden
             suffix={t('logForm.lower')}
-            style={rowStyles.cell}
+            style={!isLargeText && rowStyles.cell}
           />
         </View>
       </Field>
@@ -51,4 +54,7 @@ export function BodyFields({ control }: LogFormControlProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ separator: { marginTop: SPACING.md } });
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.sm },
+  separator: { marginTop: SPACING.md },
+});

@@ -50,5 +50,5 @@ export function LogFormFields({
 const styles = StyleSheet.create({
   fields: { gap: SPACING.lg },
   // The height of the tallest tab, so that the tabs do not move when she switches between them.
-  tabbedFields: { minHeight: 440 },
+  tabbedFields: { minHeight: 444 },
 });

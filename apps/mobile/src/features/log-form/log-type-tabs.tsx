@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 64,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.input,
   },
 });

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   ownBubble: { alignSelf: 'flex-end', borderBottomRightRadius: 6 },
   staffBubble: { borderBottomLeftRadius: 6 },
   photoBubble: { width: 260, padding: SPACING.xs },
-  text: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  text: { maxWidth: 520, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   staffRow: { flexDirection: 'row', alignItems: 'center' },
   avatarColumn: { alignSelf: 'flex-end', width: AVATAR_COLUMN_WIDTH },
   status: {

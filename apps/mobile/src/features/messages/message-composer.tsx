@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
-import { SIZE, SPACING, TYPOGRAPHY, useTheme } from '../../theme';
+import { SIZE, SPACING, TYPOGRAPHY, useIsLargeText, useLayout, useTheme } from '../../theme';
 import { useChat } from './chat-provider';
 import { ComposerNotice } from './composer-notice';
 import { DraftPhoto } from './draft-photo';
@@ -14,6 +14,8 @@ import { DraftPhoto } from './draft-photo';
 export function MessageComposer(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
+  const isLargeText = useIsLargeText();
   const { photoPicker } = useDeviceAdapters();
   const { composer } = useChat();
   const state = useStore(composer.store);
@@ -47,7 +49,9 @@ export function MessageComposer(): ReactElement {
           />
           <TextInput
             aria-label={t('messages.inputLabel')}
-            placeholder={t('messages.inputLabel')}
+            placeholder={t(
+              isNarrow || isLargeText ? 'messages.shortPlaceholder' : 'messages.inputLabel',
+            )}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.accent}
             multiline

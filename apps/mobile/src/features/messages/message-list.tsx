@@ -3,9 +3,8 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useColumnStyle } from '../../components';
 import { useTimeZone } from '../../store';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { useChat } from './chat-provider';
 import { LatestMessagesError, OlderMessagesStatus, ThreadPlaceholder } from './history-states';
 import { OutgoingMessageItem } from './outgoing-message-item';
@@ -21,7 +20,7 @@ export function MessageList(): ReactElement {
   const { outgoingMessages } = useStore(outbox.store);
   const { typingSender } = useStore(typingIndicator.store);
   const timeZone = useTimeZone();
-  const columnStyle = useColumnStyle();
+  const { margin } = useLayout();
   const listRef = useRef<FlatList<MessageRow>>(null);
   const rows = useMemo(
     () => createMessageRows(messages, { ownSide: 'patient', timeZone }).reverse(),
@@ -61,7 +60,7 @@ export function MessageList(): ReactElement {
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={columnStyle}
+      contentContainerStyle={{ paddingHorizontal: margin }}
     />
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, ScreenTitle, Text, useColumnStyle } from '../../components';
+import { Icon, ScreenTitle, Text } from '../../components';
 import { useIsInForeground } from '../../store';
 import { COMPACT_FONT_SCALE, SPACING, useLayout, useTheme } from '../../theme';
 import { useIsAppLocked } from '../app-lock/use-app-lock';
@@ -16,9 +16,8 @@ import { MessageList } from './message-list';
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { tabBarInset } = useLayout();
+  const { margin, tabBarInset } = useLayout();
   const insets = useSafeAreaInsets();
-  const columnStyle = useColumnStyle();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { history } = useChat();
   const isFocused = useIsFocused();
@@ -44,7 +43,7 @@ export function MessagesScreen(): ReactElement {
           { paddingTop: insets.top + SPACING.sm, borderColor: colors.divider },
         ]}
       >
-        <View style={columnStyle}>
+        <View style={{ paddingHorizontal: margin }}>
           <ScreenTitle title={t('navigation.tabs.messages')} />
           {!isKeyboardVisible && (
             <View style={styles.notice}>
@@ -62,7 +61,7 @@ export function MessagesScreen(): ReactElement {
         </View>
       </View>
       <MessageList />
-      <View style={[columnStyle, { paddingBottom: tabBarInset + SPACING.md }]}>
+      <View style={{ paddingHorizontal: margin, paddingBottom: tabBarInset + SPACING.md }}>
         <MessageComposer />
       </View>
     </KeyboardAvoidingView>
@@ -72,6 +71,6 @@ export function MessagesScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { paddingBottom: SPACING.md, borderBottomWidth: 1 },
-  notice: { flexDirection: 'row', gap: 6, paddingTop: SPACING.xs, paddingLeft: SPACING.xs },
+  notice: { flexDirection: 'row', gap: 6, paddingLeft: SPACING.xs },
   noticeText: { flex: 1 },
 });

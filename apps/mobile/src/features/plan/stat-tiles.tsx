@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components';
 import { RADIUS, SPACING, useTheme, type Tone } from '../../theme';
 
-const MIN_TILE_WIDTH = 56;
+// The tiles share this width, multiplied by the text scale, and wrap when it does not fit.
+const MIN_ROW_WIDTH = 224;
 
 interface Stat {
   label: string;
@@ -18,6 +19,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const flexBasis = (MIN_ROW_WIDTH * fontScale) / stats.length;
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, tone }) => (
@@ -25,10 +27,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
           key={label}
           accessible
           aria-label={`${label}: ${value ?? t('plan.meal.unknown')}`}
-          style={[
-            styles.tile,
-            { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors[`${tone}Muted`] },
-          ]}
+          style={[styles.tile, { flexBasis, backgroundColor: colors[`${tone}Muted`] }]}
         >
           <Text variant="heading">{value ?? '–'}</Text>
           <Text variant="label" weight="semibold" color={tone}>
@@ -44,6 +43,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,

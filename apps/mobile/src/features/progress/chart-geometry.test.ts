@@ -4,7 +4,7 @@ const IDENTITY_SCALE = { getX: (dayIndex) => dayIndex, getY: (value) => value };
 
 function createScale(chartType, values, target = null) {
   const points = values.map((value) => ({ value, secondaryValue: null, target }));
-  return createChartScale({ chartType, points }, 300);
+  return createChartScale({ chartType, points }, 300, 164);
 }
 
 test('a bar axis runs from zero to a target above every value', () => {

@@ -1,6 +1,5 @@
 import { roundNumber, type MetricSeries } from '@sorrel/domain';
 
-export const PLOT_HEIGHT = 164;
 // Leaves room for half of a dot or a tick label at the first and the last tick.
 const PLOT_INSET = 10;
 const MAX_TICK_INTERVAL_COUNT = 5;
@@ -10,6 +9,7 @@ const MIN_AXIS_SPAN = 2;
 /** Maps a series to coordinates in the plot, whose origin is its top left corner. */
 export interface ChartScale {
   width: number;
+  height: number;
   dayWidth: number;
   ticks: number[];
   /** The center of the day's column. */
@@ -35,7 +35,7 @@ function getAxisRange({ chartType, points }: MetricSeries): { min: number; max: 
   return { min: Math.min(...values) - padding, max: Math.max(...values) + padding };
 }
 
-export function createChartScale(series: MetricSeries, width: number): ChartScale {
+export function createChartScale(series: MetricSeries, width: number, height: number): ChartScale {
   const { min, max } = getAxisRange(series);
   const step = getTickStep((max - min) / MAX_TICK_INTERVAL_COUNT);
   const firstTickIndex = Math.ceil(min / step);
@@ -43,11 +43,12 @@ export function createChartScale(series: MetricSeries, width: number): ChartScal
   const dayWidth = width / series.points.length;
   return {
     width,
+    height,
     dayWidth,
     ticks: Array.from({ length: tickCount }, (_, index) => (firstTickIndex + index) * step),
     getX: (dayIndex) => roundNumber((dayIndex + 0.5) * dayWidth, 2),
     getY: (value) =>
-      roundNumber(PLOT_INSET + ((max - value) / (max - min)) * (PLOT_HEIGHT - 2 * PLOT_INSET), 2),
+      roundNumber(PLOT_INSET + ((max - value) / (max - min)) * (height - 2 * PLOT_INSET), 2),
   };
 }
 

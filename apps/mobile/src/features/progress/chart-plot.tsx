@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { useTheme, type Tone } from '../../theme';
-import { buildLinePath, buildTargetPath, PLOT_HEIGHT, type ChartScale } from './chart-geometry';
+import { buildLinePath, buildTargetPath, type ChartScale } from './chart-geometry';
 
 const MAX_BAR_WIDTH = 28;
 // A logged zero stays visible, unlike a day without entries.
@@ -79,7 +79,7 @@ export function ChartPlot({ series, hasCursor, ...marksProps }: ChartPlotProps):
   const cursorX = scale.getX(selectedIndex);
   const targets = points.map((point) => point.target);
   return (
-    <Svg width={scale.width} height={PLOT_HEIGHT}>
+    <Svg width={scale.width} height={scale.height}>
       {scale.ticks.map((tick) => (
         <Line
           key={tick}
@@ -95,8 +95,8 @@ export function ChartPlot({ series, hasCursor, ...marksProps }: ChartPlotProps):
           x1={cursorX}
           x2={cursorX}
           y1={0}
-          y2={PLOT_HEIGHT}
-          stroke={colors.textPrimary}
+          y2={scale.height}
+          stroke={colors.border}
           strokeWidth={1.5}
         />
       )}

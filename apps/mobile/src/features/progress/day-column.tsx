@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CompactText, Touchable } from '../../components';
 import { RADIUS, SPACING, useTheme, type Tone } from '../../theme';
-import { PLOT_HEIGHT } from './chart-geometry';
 
 interface DayColumnProps {
   point: MetricPoint;
+  plotHeight: number;
   tone: Tone;
   isSelected: boolean;
   isLabeled: boolean;
@@ -20,6 +20,7 @@ interface DayColumnProps {
 /** One day's touch area over the plot, with its labels where the column is wide enough. */
 export function DayColumn({
   point,
+  plotHeight,
   tone,
   isSelected,
   isLabeled,
@@ -29,10 +30,14 @@ export function DayColumn({
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Touchable testID={`chart-day-${point.date}`} onPress={onPress} style={styles.column}>
+    <Touchable
+      testID={`chart-day-${point.date}`}
+      onPress={onPress}
+      style={[styles.column, { minHeight: plotHeight }]}
+    >
       {isLabeled && (
         <>
-          <View style={styles.plotArea}>
+          <View style={[styles.plotArea, { height: plotHeight }]}>
             {isGapLabeled && point.value === null && (
               <CompactText
                 variant="caption"
@@ -65,8 +70,8 @@ export function DayColumn({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'center', minHeight: PLOT_HEIGHT },
-  plotArea: { justifyContent: 'flex-end', height: PLOT_HEIGHT, paddingBottom: SPACING.lg },
+  column: { flex: 1, alignItems: 'center' },
+  plotArea: { justifyContent: 'flex-end', paddingBottom: SPACING.lg },
   noData: { maxWidth: 36 },
   date: {
     alignItems: 'center',

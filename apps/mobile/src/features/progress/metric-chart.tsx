@@ -11,12 +11,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../../theme';
+import { useLayout, type Tone } from '../../theme';
 import { DateAxis, VALUE_AXIS_WIDTH, ValueAxis } from './chart-axes';
 import { createChartScale } from './chart-geometry';
 import { ChartPlot } from './chart-plot';
 import { DayColumn } from './day-column';
 import { describePoint } from './describe-point';
+
+const PLOT_HEIGHTS = { phone: 164, tablet: 280 };
 
 interface MetricChartProps {
   metric: ProgressMetric;
@@ -35,9 +37,10 @@ export function MetricChart({
   onSelectDate,
 }: MetricChartProps): ReactElement {
   const { t } = useTranslation();
+  const plotHeight = useLayout().isTablet ? PLOT_HEIGHTS.tablet : PLOT_HEIGHTS.phone;
   const [plotWidth, setPlotWidth] = useState(0);
   const { points, chartType, recordedDayCount, unitSymbol } = series;
-  const scale = createChartScale(series, plotWidth);
+  const scale = createChartScale(series, plotWidth, plotHeight);
   const hasValueAxis = points.some(({ value, target }) => value !== null || target !== null);
   const hasDayLabels = points.length <= DAYS_PER_WEEK;
   return (
@@ -73,6 +76,7 @@ export function MetricChart({
               <DayColumn
                 key={point.date}
                 point={point}
+                plotHeight={plotHeight}
                 tone={tone}
                 isSelected={point === selectedPoint}
                 isLabeled={hasDayLabels}

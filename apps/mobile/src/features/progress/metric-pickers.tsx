@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, Text, Touchable } from '../../components';
-import { SIZE, SPACING, useTheme } from '../../theme';
+import { SIZE, SPACING, useLayout, useTheme } from '../../theme';
 import { METRIC_GROUP_NAMES, METRIC_GROUPS, type MetricGroupName } from './metric-groups';
 
 // Above this text scale, three chips no longer fit in a row.
@@ -18,6 +18,7 @@ interface GroupPickerProps {
 export function GroupPicker({ groupName, onChange }: GroupPickerProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useLayout();
   const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   return (
     <View role="radiogroup" aria-label={t('progress.metricGroup')} style={styles.groups}>
@@ -25,7 +26,7 @@ export function GroupPicker({ groupName, onChange }: GroupPickerProps): ReactEle
         <Chip
           key={name}
           label={t(`progress.groups.${name}`)}
-          icon={METRIC_GROUPS[name].icon}
+          icon={isNarrow ? undefined : METRIC_GROUPS[name].icon}
           tone={METRIC_GROUPS[name].tone}
           fill="surface"
           isSelected={name === groupName}

@@ -25,6 +25,9 @@ export function DateStrip({ selectedDate, onSelect }: DateStripProps): ReactElem
   );
   const weekIndex = weekStarts.indexOf(getWeekStart(selectedDate));
   const pageWidth = Math.min(listPaneWidth, SIZE.column + 2 * margin);
+  // On the narrowest phones, the days use part of the margin to keep their full touch target.
+  const spareWidth = pageWidth - DAYS_PER_WEEK * SIZE.touchTarget;
+  const paddingHorizontal = Math.min(margin - DATE_CELL_PADDING, Math.max(0, spareWidth / 2));
 
   useEffect(() => {
     listRef.current?.scrollToIndex({ index: weekIndex, animated: false });
@@ -53,9 +56,7 @@ export function DateStrip({ selectedDate, onSelect }: DateStripProps): ReactElem
       onMomentumScrollEnd={(event) => selectWeekAtOffset(event.nativeEvent.contentOffset.x)}
       style={[styles.strip, { width: pageWidth }]}
       renderItem={({ item: weekStart }) => (
-        <View
-          style={[styles.week, { width: pageWidth, paddingHorizontal: margin - DATE_CELL_PADDING }]}
-        >
+        <View style={[styles.week, { width: pageWidth, paddingHorizontal }]}>
           {listDates(getWeekRange(weekStart)).map((date) => (
             <DateCell
               key={date}

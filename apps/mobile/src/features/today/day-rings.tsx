@@ -9,9 +9,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CompactText } from '../../components';
+import { Card, CompactText, Text } from '../../components';
 import { useDaySummaries, useProfile } from '../../store';
-import { SPACING } from '../../theme';
+import { SPACING, useIsLargeText } from '../../theme';
 import { ProgressRing } from './progress-ring';
 
 const RINGS = [
@@ -27,7 +27,9 @@ export function DayRings({ date }: { date: CalendarDate }): ReactElement | null 
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
   const [summary] = useDaySummaries({ fromDate: date, toDate: date });
+  const isLargeText = useIsLargeText();
   if (!summary) return null;
+  const RingText = isLargeText ? Text : CompactText;
 
   function formatTotal(metric: RingMetric, total: number): string {
     if (metric === 'sleepMin')
@@ -56,20 +58,20 @@ export function DayRings({ date }: { date: CalendarDate }): ReactElement | null 
             key={metric}
             accessible
             aria-label={t('today.rings.summary', { label, value, target })}
-            style={styles.column}
+            style={[styles.column, { width: isLargeText ? '50%' : '25%' }]}
           >
-            <CompactText variant="label" weight="semibold" color={tone}>
+            <RingText variant="label" weight="semibold" color={tone}>
               {label}
-            </CompactText>
+            </RingText>
             <ProgressRing
               progress={total === 0 ? 0 : Math.min(1, total / targetTotal)}
               tone={tone}
               icon={icon}
             />
-            <CompactText weight="semibold">{value}</CompactText>
-            <CompactText variant="label" color="textSecondary">
+            <RingText weight="semibold">{value}</RingText>
+            <RingText variant="label" color="textSecondary">
               {t('today.rings.target', { target })}
-            </CompactText>
+            </RingText>
           </View>
         );
       })}
@@ -78,6 +80,12 @@ export function DayRings({ date }: { date: CalendarDate }): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
-  column: { flex: 1, alignItems: 'center' },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  column: { alignItems: 'center' },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '../../components';
 import { useCurrentDate, usePlan } from '../../store';
-import { SPACING, useLayout } from '../../theme';
+import { SPACING, useIsLargeText, useLayout } from '../../theme';
 
 export interface DayHeaderProps {
   date: CalendarDate;
@@ -20,10 +20,11 @@ export function HeaderActions({
 }: DayHeaderProps & { isCollapsed?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
+  const isLargeText = useIsLargeText();
   const currentDate = useCurrentDate();
   const hasPlan = usePlan() !== null;
   const variant = isCollapsed ? 'plain' : 'surface';
-  const hasRoomForLabel = !isCollapsed && date === currentDate && !isNarrow;
+  const hasRoomForLabel = !isCollapsed && date === currentDate && !isNarrow && !isLargeText;
   const shoppingProps = {
     icon: 'basket-outline',
     label: t('shopping.title'),

@@ -1,6 +1,7 @@
 export const messages = {
   notice: 'Your care team reads this. Not for emergencies.',
   inputLabel: 'Message your care team',
+  shortPlaceholder: 'Message',
   send: 'Send',
   sending: 'Sending…',
   sent: 'Sent {{time}}',

@@ -27,7 +27,7 @@ export const plan = {
     portion: 'Portion',
     portionCount_one: '{{portion}} portion',
     portionCount_other: '{{portion}} portions',
-    portionSize: '1 portion is {{portion}}',
+    portionSize: 'Portion size: {{portion}}',
     servings: 'This recipe makes {{count}} portions.',
     proteinSummary: '{{grams}} protein',
     grams: '{{value}} g',
