@@ -235,6 +235,17 @@ describe('health toggles in Settings', () => {
     expect(await screen.findByText('Your choices are saved.')).toBeOnTheScreen();
     expect(await fetchSharedTypes()).toEqual(['water']);
   });
+
+  test('leaving Health access with an unsaved change asks first', async () => {
+    await shareSteps(4200);
+    await openSettings();
+    await pressControl('button', 'Health access');
+    await setSwitch('Steps', false);
+
+    await pressControl('button', 'Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 describe("Health Connect's privacy link", () => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Callout, Footnote, ListCard, SwitchRow } from '../../components';
 import { describeError } from '../../i18n';
+import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
 import { useHealthSyncState, useProfile } from '../../store';
 import { findHealthConsent } from '../../sync/health/health-consents';
 import { SPACING } from '../../theme';
@@ -18,7 +19,7 @@ interface HealthAccessFormProps {
   note: string;
   submitLabel: string;
   onSaved: () => void;
-  /** Adds a Skip button. */
+  /** Adds a Skip button, which discards the selection without asking. */
   onSkip?: () => void;
 }
 
@@ -31,7 +32,7 @@ export function HealthAccessForm({
   const { t } = useTranslation();
   const profile = useProfile();
   const { availability } = useHealthSyncState();
-  const { isSelected, setSelected, saveSelection } = useHealthSelection();
+  const { hasUnsavedChanges, isSelected, setSelected, saveSelection } = useHealthSelection();
   const submission = useMutation({
     mutationFn: saveSelection,
     onSuccess: (deniedTypes) => {
@@ -84,6 +85,7 @@ export function HealthAccessForm({
           />
         )}
       </View>
+      {!onSkip && <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />}
     </>
   );
 }

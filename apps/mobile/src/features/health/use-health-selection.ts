@@ -5,6 +5,7 @@ import { useHealthActions, useProfile } from '../../store';
 import { isSharedFromThisDevice } from '../../sync/health/health-consents';
 
 interface HealthSelection {
+  hasUnsavedChanges: boolean;
   isSelected: (type: HealthType) => boolean;
   setSelected: (type: HealthType, isSelected: boolean) => void;
   /** Shows one permission dialog for all selected types. Returns the types not permitted. */
@@ -31,6 +32,9 @@ export function useHealthSelection(): HealthSelection {
   }
 
   return {
+    hasUnsavedChanges: healthTypeSchema.options.some(
+      (type) => isSelected(type) !== isSharedFromThisDevice(profile, type),
+    ),
     isSelected,
     setSelected: (type, value) => setEdits((currentEdits) => ({ ...currentEdits, [type]: value })),
     saveSelection,
