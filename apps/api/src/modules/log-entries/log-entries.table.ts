@@ -44,7 +44,7 @@ export const logEntries = pgTable(
     index().on(table.patientId, table.changeSequence),
     index().on(table.patientId, table.localDate),
     index('log_entries_last_authored')
-      .on(table.patientId, table.localDate, table.at)
+      .on(table.patientId, table.localDate, table.at, table.utcOffsetMinutes)
       .where(isPatientAuthored),
     uniqueIndex()
       .on(table.patientId, table.type, table.externalId)

@@ -1,12 +1,13 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { CalendarDate, PatientListQuery, PatientPage, Staff } from '@sorrel/contracts';
 import { getDateInTimeZone } from '@sorrel/domain';
-import { and, arrayContains, count, eq, gt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, arrayContains, count, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { createOffsetPage, parseIntegerCursor } from '../../common/pagination';
 import { DATABASE, type Database } from '../../database/database';
-import { containsText, getFirstRow } from '../../database/queries';
+import { getFirstRow } from '../../database/queries';
+import { containsWords } from '../../database/text-search';
 import { createPatientAccessFilter } from '../access/patient-access.service';
 import { auditEvents } from '../audit/audit.table';
 import { createFlagsExpression, lastLog } from './patient-flags';
@@ -23,9 +24,7 @@ function createScopeFilter(
 ): SQL | undefined {
   return and(
     createPatientAccessFilter(staff),
-    search
-      ? or(containsText(patients.name, search), containsText(patients.email, search))
-      : undefined,
+    search ? containsWords(patients.searchText, search) : undefined,
     status ? eq(patients.status, status) : undefined,
     staffId ? arrayContains(patients.assignedStaffIds, [staffId]) : undefined,
   );

@@ -17,7 +17,7 @@ import { CLOCK, getTimestamp, type Clock } from '../../common/clock';
 import { createOffsetPage, parseIntegerCursor } from '../../common/pagination';
 import { assertRevision } from '../../common/validation';
 import { DATABASE, type Database } from '../../database/database';
-import { containsText } from '../../database/queries';
+import { containsWords, createSearchText } from '../../database/text-search';
 import { templates } from './templates.table';
 
 const PAGE_SIZE = 50;
@@ -48,7 +48,7 @@ export class TemplatesService {
       .from(templates)
       .where(
         and(
-          search ? containsText(templates.name, search) : undefined,
+          search ? containsWords(createSearchText(templates.name), search) : undefined,
           category ? eq(sql`${templates.overview} ->> 'category'`, category) : undefined,
         ),
       )
