@@ -48,26 +48,17 @@ export async function loadMessage(
   return getFirstRow(await loadMessages(executor, createMessageFilter(patientId, messageId)));
 }
 
-export async function findMessageSequence(
-  executor: QueryExecutor,
-  patientId: string,
-  messageId: string,
-): Promise<number | undefined> {
-  const [message] = await executor
-    .select({ sequence: messages.sequence })
-    .from(messages)
-    .where(createMessageFilter(patientId, messageId));
-  return message?.sequence;
-}
-
 export async function getMessageSequence(
   executor: QueryExecutor,
   patientId: string,
   messageId: string,
 ): Promise<number> {
-  const sequence = await findMessageSequence(executor, patientId, messageId);
-  if (sequence === undefined) throw new ApiException('not_found', `No message has id ${messageId}`);
-  return sequence;
+  const [message] = await executor
+    .select({ sequence: messages.sequence })
+    .from(messages)
+    .where(createMessageFilter(patientId, messageId));
+  if (!message) throw new ApiException('not_found', `No message has id ${messageId}`);
+  return message.sequence;
 }
 
 export async function loadSender(

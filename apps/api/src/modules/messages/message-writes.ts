@@ -23,22 +23,30 @@ async function markPhotoSent(
   }
 }
 
-/** The row lock lasts until the commit, so sequence numbers become visible in order. */
+/**
+ * Returns false if the conversation already has a message with `fields.id`.
+ * The row lock lasts until the commit, so sequence numbers become visible in order.
+ */
 export async function insertMessage(
   transaction: Transaction,
   lockedPatient: PatientRow,
   fields: Pick<MessageRow, 'id' | 'staffId' | 'text' | 'photoId' | 'sentAt'>,
-): Promise<void> {
+): Promise<boolean> {
   const patientId = lockedPatient.id;
   const sequence = lockedPatient.messageSequence + 1;
   const counter = fields.staffId ? 'unreadByPatientCount' : 'unreadByStaffCount';
   if (fields.photoId) await markPhotoSent(transaction, patientId, fields.photoId);
-  await transaction.insert(messages).values({ ...fields, patientId, sequence });
+  const { rowCount } = await transaction
+    .insert(messages)
+    .values({ ...fields, patientId, sequence })
+    .onConflictDoNothing({ target: [messages.patientId, messages.id] });
+  if (!rowCount) return false;
   await updatePatientRow(transaction, patientId, {
     messageSequence: sequence,
     [counter]: lockedPatient[counter] + 1,
   });
   await publishEvent(transaction, { type: 'message.created', patientId, messageId: fields.id });
+  return true;
 }
 
 /** Sets `readAt` once, so a message keeps the time of its first reader. */

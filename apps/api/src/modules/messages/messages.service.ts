@@ -10,13 +10,7 @@ import { ConversationAccessService } from '../access/conversation-access.service
 import { getAccountId, getSide, type Participant } from '../access/participant';
 import { NotificationsService } from '../notifications/notifications.service';
 import { publishEvent } from '../realtime/server-events';
-import {
-  findMessageSequence,
-  getMessageSequence,
-  loadMessage,
-  loadMessages,
-  toMessage,
-} from './message-queries';
+import { getMessageSequence, loadMessage, loadMessages, toMessage } from './message-queries';
 import { insertMessage, storeReadReceipt } from './message-writes';
 import { messages } from './messages.table';
 
@@ -65,11 +59,8 @@ export class MessagesService {
       patientId,
       'messages.send',
       async (transaction, lockedPatient) => {
-        const isNew = (await findMessageSequence(transaction, patientId, id)) === undefined;
-        if (isNew) {
-          const sentAt = getTimestamp(this.clock);
-          await insertMessage(transaction, lockedPatient, { id, staffId, text, photoId, sentAt });
-        }
+        const fields = { id, staffId, text, photoId, sentAt: getTimestamp(this.clock) };
+        const isNew = await insertMessage(transaction, lockedPatient, fields);
         return { patient: lockedPatient, isNew };
       },
     );

@@ -9,16 +9,9 @@ import { loadMessage, loadSender, toMessage } from '../messages/message-queries'
 import { EventListenerService } from './event-listener.service';
 import { SerialQueues } from './serial-queues';
 import type { PatientEvent, ServerEvent } from './server-events';
-import { SocketSessionsService, type SocketSession } from './socket-sessions.service';
+import { SocketSessionsService } from './socket-sessions.service';
 
 const ACCOUNT_QUEUE_KEY = 'accounts';
-
-/** Staff sessions that pass this test still need the access check. */
-function isCandidate({ participant, accountId }: SocketSession, event: PatientEvent): boolean {
-  if (event.type === 'sender.typing' && accountId === event.senderId) return false;
-  if ('staff' in participant) return true;
-  return accountId === event.patientId && event.type !== 'record.changed';
-}
 
 /** Turns the events of all instances into frames for this instance's sockets. */
 @Injectable()
@@ -47,40 +40,42 @@ export class EventRelayService implements OnModuleInit {
   }
 
   private async refreshAccountSessions(accountId: string): Promise<void> {
-    for (const session of this.socketSessions.listSessions()) {
-      if (session.accountId === accountId) await this.socketSessions.refreshSession(session.socket);
+    for (const { socket } of this.socketSessions.listAccountSessions(accountId)) {
+      await this.socketSessions.refreshSession(socket);
     }
   }
 
   private async relayEvent(event: PatientEvent): Promise<void> {
     // A sign-out that committed before this event must take effect first.
     await this.queues.waitForTasks(ACCOUNT_QUEUE_KEY);
-    const candidates = this.socketSessions
-      .listSessions()
-      .filter((session) => isCandidate(session, event));
     try {
-      const recipients = await this.filterByAccess(candidates, event.patientId);
+      const recipients = (await this.listRecipientIds(event)).flatMap((accountId) =>
+        this.socketSessions.listAccountSessions(accountId),
+      );
       if (recipients.length === 0) return;
       const createFrame = await this.loadFrameFactory(event);
       for (const { socket, participant } of recipients) {
         socket.sendEvent(createFrame(getSide(participant)));
       }
     } catch (error) {
-      for (const { socket } of candidates) socket.requestReconnect();
+      const possibleRecipients = [
+        ...this.socketSessions.listAccountSessions(event.patientId),
+        ...this.socketSessions.listStaffSessions(),
+      ];
+      for (const { socket } of possibleRecipients) socket.requestReconnect();
       throw error;
     }
   }
 
   // Assignments are read for each event, so an unassignment applies to open sockets at once.
-  private async filterByAccess(
-    sessions: SocketSession[],
-    patientId: string,
-  ): Promise<SocketSession[]> {
-    if (sessions.length === 0) return [];
-    const staffIds = await this.accessService.listAuthorizedStaffIds(patientId);
-    return sessions.filter(
-      ({ accountId }) => accountId === patientId || staffIds.includes(accountId),
-    );
+  private async listRecipientIds(event: PatientEvent): Promise<string[]> {
+    const staffIds = this.socketSessions.hasStaffSessions
+      ? await this.accessService.listAuthorizedStaffIds(event.patientId)
+      : [];
+    if (event.type === 'record.changed') return staffIds;
+    const participantIds = [event.patientId, ...staffIds];
+    if (event.type === 'sender.typing') return participantIds.filter((id) => id !== event.senderId);
+    return participantIds;
   }
 
   private async loadFrameFactory(

@@ -62,8 +62,8 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
   /** Closes dead connections and expired staff sessions. A patient's session extends with use. */
   async checkSockets(): Promise<void> {
     for (const socket of this.sockets) socket.checkLiveness();
-    for (const { socket, participant } of this.socketSessions.listSessions()) {
-      if ('staff' in participant) await this.socketSessions.refreshSession(socket);
+    for (const { socket } of this.socketSessions.listStaffSessions()) {
+      await this.socketSessions.refreshSession(socket);
     }
   }
 

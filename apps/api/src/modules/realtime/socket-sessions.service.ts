@@ -11,7 +11,7 @@ import { assertPortalOrigin, readSessionCookie } from '../sessions/session-cooki
 import { SessionsService } from '../sessions/sessions.service';
 import type { ClientSocket } from './client-socket';
 
-export interface SocketSession {
+interface SocketSession {
   socket: ClientSocket;
   /** The patient's bearer token. A staff session uses the upgrade request's cookie. */
   token: string | undefined;
@@ -29,6 +29,9 @@ function getSyncState(participant: Participant): PatientSyncState {
 @Injectable()
 export class SocketSessionsService {
   private readonly sessions = new Map<ClientSocket, SocketSession>();
+  // Indexes of `sessions`, so that relaying an event does no work for unrelated sockets.
+  private readonly sessionsByAccountId = new Map<string, SocketSession[]>();
+  private readonly staffSessions = new Set<SocketSession>();
 
   constructor(
     @Inject(CONFIG) private readonly config: Config,
@@ -36,8 +39,16 @@ export class SocketSessionsService {
     private readonly sessionsService: SessionsService,
   ) {}
 
-  listSessions(): SocketSession[] {
-    return [...this.sessions.values()];
+  get hasStaffSessions(): boolean {
+    return this.staffSessions.size > 0;
+  }
+
+  listStaffSessions(): SocketSession[] {
+    return [...this.staffSessions];
+  }
+
+  listAccountSessions(accountId: string): readonly SocketSession[] {
+    return this.sessionsByAccountId.get(accountId) ?? [];
   }
 
   async addSession(socket: ClientSocket, token: string | undefined): Promise<void> {
@@ -46,7 +57,11 @@ export class SocketSessionsService {
     }
     const participant = await this.authenticateOrClose(socket, token);
     if (!participant) return;
-    this.sessions.set(socket, { socket, token, participant, accountId: getAccountId(participant) });
+    const accountId = getAccountId(participant);
+    const session = { socket, token, participant, accountId };
+    this.sessions.set(socket, session);
+    this.sessionsByAccountId.set(accountId, [...this.listAccountSessions(accountId), session]);
+    if ('staff' in participant) this.staffSessions.add(session);
     // The socket receives events from here on. A second read covers the time since the first.
     const currentParticipant = await this.refreshSession(socket);
     if (currentParticipant) socket.sendReady(getSyncState(currentParticipant));
@@ -65,7 +80,14 @@ export class SocketSessionsService {
   }
 
   removeSession(socket: ClientSocket): void {
+    const session = this.sessions.get(socket);
+    if (!session) return;
     this.sessions.delete(socket);
+    this.staffSessions.delete(session);
+    const { accountId } = session;
+    const otherSessions = this.listAccountSessions(accountId).filter((other) => other !== session);
+    if (otherSessions.length > 0) this.sessionsByAccountId.set(accountId, otherSessions);
+    else this.sessionsByAccountId.delete(accountId);
   }
 
   private async authenticateOrClose(
