@@ -59,6 +59,17 @@ describe('sending', () => {
     expect((await staff.api.getPatient(patient.id)).unreadMessageCount).toBe(1);
   });
 
+  it("delivers to a patient's remaining socket after another one closes", async () => {
+    const { patient, patientId, patientSocket, staffSocket } = await createConversation(app);
+    const tabletSocket = await connectSocket(app.url, patient);
+    tabletSocket.webSocket.close();
+    await tabletSocket.waitForClose();
+
+    const { id } = await staffSocket.sendMessage({ patientId, text: 'Good morning' });
+
+    expect(await patientSocket.waitForData('message.new')).toMatchObject({ id });
+  });
+
   it("rejects the id of another sender's message", async () => {
     const { patientId, patientSocket, staffSocket } = await createConversation(app);
     const { id } = await patientSocket.sendMessage({ text: 'Thank you' });
@@ -197,6 +208,14 @@ describe('other events', () => {
     const { patient, patientId, staffSocket } = await createConversation(app);
 
     await patient.api.putJournalEntry(randomUUID(), buildJournalEntry());
+
+    expect(await staffSocket.waitForData('changes.available')).toEqual({ patientId });
+  });
+
+  it("announces a patient's deactivation to her provider", async () => {
+    const { patientId, staffSocket } = await createConversation(app);
+
+    await app.admin.api.deactivatePatient(patientId);
 
     expect(await staffSocket.waitForData('changes.available')).toEqual({ patientId });
   });

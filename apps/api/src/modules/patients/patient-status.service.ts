@@ -35,6 +35,7 @@ export class PatientStatusService {
         await this.codesService.deleteCodes(transaction, patientId);
         await this.invitationsService.expireInvitation(transaction, patientId);
         await publishEvent(transaction, { type: 'account.changed', accountId: patientId });
+        await publishEvent(transaction, { type: 'record.changed', patientId });
         return updatePatientRow(transaction, patientId, { status: 'inactive' });
       },
     );
@@ -49,6 +50,7 @@ export class PatientStatusService {
       async (transaction, lockedPatient) => {
         if (lockedPatient.status !== 'inactive') return lockedPatient;
         await this.sessionsService.deleteAccountSessions(transaction, patientId);
+        await publishEvent(transaction, { type: 'record.changed', patientId });
         const status = lockedPatient.disclaimerAcceptedAt ? 'active' : 'invited';
         return updatePatientRow(transaction, patientId, { status, healthConsents: {} });
       },
