@@ -17,13 +17,13 @@ const test = base.extend({
 const getInput = (page) => page.getByRole('textbox', { name: 'Message' });
 const getThread = (page) => page.getByRole('log', { name: 'Conversation' });
 
-/** Resolves when the page's socket is ready. */
+/** Returns the page's socket when it is ready. */
 async function openLivePage(page, path) {
   const readyPromise = page
     .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived'));
+    .then((socket) => socket.waitForEvent('framereceived').then(() => socket));
   await page.goto(path);
-  await readyPromise;
+  return readyPromise;
 }
 
 const openThread = (page, patient) => openLivePage(page, `/patients/${patient.id}/messages`);
@@ -207,6 +207,34 @@ test('an open Journal tab shows a new entry without a reload', async ({ page, pa
   await responsePromise;
 
   await patient.api.putJournalEntry(randomUUID(), buildJournalEntry());
+
+  await expect(page.getByText('Too warm to settle.')).toBeVisible();
+});
+
+test('a Journal tab shows an entry saved before its socket opened', async ({ page, patient }) => {
+  const entrySave = page
+    .waitForResponse(/journal-entries/)
+    .then(() => patient.api.putJournalEntry(randomUUID(), buildJournalEntry()));
+  await page.routeWebSocket('**/ws', (route) => entrySave.then(() => route.connectToServer()));
+
+  await page.goto(`/patients/${patient.id}/journal`);
+
+  await expect(page.getByText('Too warm to settle.')).toBeVisible();
+});
+
+test('a Journal tab shows an entry saved during its first fetch', async ({ page, patient }) => {
+  const socket = await openThread(page, patient);
+  async function saveEntryBeforeResponse(route) {
+    const response = await route.fetch();
+    await Promise.all([
+      socket.waitForEvent('framereceived', ({ payload }) => payload.includes('changes.available')),
+      patient.api.putJournalEntry(randomUUID(), buildJournalEntry()),
+    ]);
+    await route.fulfill({ response });
+  }
+  await page.route(/journal-entries/, saveEntryBeforeResponse, { times: 1 });
+
+  await page.getByRole('link', { name: 'Journal' }).click();
 
   await expect(page.getByText('Too warm to settle.')).toBeVisible();
 });
