@@ -41,6 +41,25 @@ describe('upload', () => {
     expect(metadata).toMatchObject({ format: 'jpeg', width: 2_560, height: 100 });
   });
 
+  it('fills transparent pixels with white', async () => {
+    const photo = await patient.api.uploadPhoto(
+      await createImage().ensureAlpha(0).png().toBuffer(),
+    );
+
+    const response = await fetchPhoto(patient, photo);
+
+    const pixelBytes = await sharp(await response.arrayBuffer())
+      .raw()
+      .toBuffer();
+    expect([...pixelBytes.subarray(0, 3)]).toEqual([255, 255, 255]);
+  });
+
+  it('converts CMYK to sRGB', async () => {
+    const metadata = await uploadAndReadMetadata(createImage().toColorspace('cmyk').jpeg());
+
+    expect(metadata.space).toBe('srgb');
+  });
+
   it.each([
     ['an empty body', async () => Buffer.alloc(0)],
     ['a text file', async () => Buffer.from('<script>alert(1)</script>')],

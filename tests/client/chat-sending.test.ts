@@ -117,6 +117,24 @@ describe('composer', () => {
     expect(countFrames('typing')).toBe(1);
   });
 
+  it('keeps a photo error while the caption is typed', async () => {
+    const { composer } = await createChatFixture();
+    composer.setPhotoError('upload_failed');
+
+    composer.setText('My lunch');
+
+    expect(composer.store.getState().photoError).toBe('upload_failed');
+  });
+
+  it('clears a photo error when the text is sent', async () => {
+    const { composer, sendText } = await createChatFixture();
+    composer.setPhotoError('upload_failed');
+
+    sendText('My lunch');
+
+    expect(composer.store.getState().photoError).toBeNull();
+  });
+
   it('rejects a photo over 10 MB without uploading it', async () => {
     const { composer, uploadPhoto } = await createChatFixture();
 

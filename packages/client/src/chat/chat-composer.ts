@@ -13,6 +13,7 @@ export type PhotoError = 'too_large' | 'too_many_pixels' | 'not_image' | 'upload
 export interface ChatComposerState {
   draft: MessageDraft;
   isUploadingPhoto: boolean;
+  /** Typing does not clear it, because an upload can fail while the caption is being typed. */
   photoError: PhotoError | null;
 }
 
@@ -72,7 +73,7 @@ export class ChatComposer {
     }
     // Withdraws a send request, which would otherwise send the text without its photo.
     this.editDraft({});
-    this.store.setState({ isUploadingPhoto: true });
+    this.store.setState({ isUploadingPhoto: true, photoError: null });
     try {
       this.editDraft({ photo: await this.options.uploadPhoto(bytes) });
     } catch (error) {
@@ -94,12 +95,13 @@ export class ChatComposer {
   sendDraft(): void {
     const state = this.store.getState();
     if (!isDraftSendable(state)) return;
+    this.store.setState({ photoError: null });
     if (!this.options.connection.isReady) {
       this.store.setState({ draft: { ...state.draft, isSendRequested: true } });
       return;
     }
     this.lastTypingTimeMs = 0;
-    this.store.setState({ draft: EMPTY_DRAFT, photoError: null });
+    this.store.setState({ draft: EMPTY_DRAFT });
     this.outbox.addMessage({ text: state.draft.text.trim(), photo: state.draft.photo });
   }
 
@@ -111,7 +113,6 @@ export class ChatComposer {
   private editDraft(content: Partial<MessageContent>): void {
     this.store.setState(({ draft }) => ({
       draft: { ...draft, ...content, isSendRequested: false },
-      photoError: null,
     }));
   }
 }

@@ -7,7 +7,8 @@ import { createFieldException } from '../../common/validation';
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
 
 function rejectInvalidImage(): never {
-  throw createFieldException('photo', 'invalid_image', 'must be a JPEG, PNG, WebP or GIF image');
+  const message = 'must be a JPEG, PNG, WebP or GIF image that is not truncated or corrupt';
+  throw createFieldException('photo', 'invalid_image', message);
 }
 
 /** Returns an upright JPEG without metadata such as the GPS position. */

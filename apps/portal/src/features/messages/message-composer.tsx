@@ -17,7 +17,8 @@ import { Callout } from '../../components/callout';
 const PHOTO_ERROR_TEXTS: Record<PhotoError, string> = {
   too_large: 'This photo is over 10 MB. Choose a smaller one.',
   too_many_pixels: 'This photo is over 50 megapixels. Choose a smaller one.',
-  not_image: 'This file isn’t a photo we can read. Choose a JPEG, PNG, WebP or GIF image.',
+  not_image:
+    'This file is damaged or isn’t a photo we can read. Choose a JPEG, PNG, WebP or GIF image.',
   upload_failed: 'The photo wasn’t added. Check your connection and try again.',
 };
 
