@@ -197,6 +197,17 @@ describe('photos', () => {
     ]);
   });
 
+  test('the input’s buttons are disabled until the picker returns its photo', async () => {
+    const device = await launchEmptyThread();
+    jest.spyOn(device.photoPicker, 'pickPhoto').mockReturnValue(new Promise(jest.fn()));
+    fireEvent.changeText(getInput(), 'My lunch');
+
+    await pressControl('button', 'Add a photo');
+
+    expect(screen.getByRole('button', { name: 'Add a photo' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   test.each([
     ['over 10 MB', 10 * 1024 * 1024 + 1, /over 10 MB/],
     ['that is not an image', 64, /isn’t a photo/],

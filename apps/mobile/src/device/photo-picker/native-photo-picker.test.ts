@@ -18,6 +18,7 @@ function mockPickedPhoto(size) {
   const bytesByUri = { 'file:///converted.jpg': new ArrayBuffer(3) };
   const saveAsync = jest.fn(async () => ({ uri: 'file:///converted.jpg' }));
   const resize = jest.fn();
+  const deletedUris = [];
   launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri: 'file:///picked.heic', ...size }],
@@ -25,9 +26,9 @@ function mockPickedPhoto(size) {
   ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => ({ saveAsync }) });
   File.mockImplementation((uri) => ({
     arrayBuffer: async () => bytesByUri[uri],
-    delete: jest.fn(),
+    delete: () => deletedUris.push(uri),
   }));
-  return { jpegBytes: bytesByUri['file:///converted.jpg'], resize, saveAsync };
+  return { jpegBytes: bytesByUri['file:///converted.jpg'], resize, saveAsync, deletedUris };
 }
 
 it('opens the picker as a system prompt, which exempts it from the app lock', async () => {
@@ -53,6 +54,14 @@ it('converts a HEIC photo to JPEG', async () => {
 
   expect(await nativePhotoPicker.pickPhoto()).toBe(jpegBytes);
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+it('leaves no copy of the photo in the cache directory', async () => {
+  const { deletedUris } = mockPickedPhoto({ width: 800, height: 600 });
+
+  await nativePhotoPicker.pickPhoto();
+
+  expect(deletedUris).toEqual(['file:///converted.jpg', 'file:///picked.heic']);
 });
 
 it.each([

@@ -9,7 +9,7 @@ import type { PhotoPicker } from './photo-picker';
 const JPEG_QUALITY = 0.85;
 
 // The picker can return HEIC, which the server cannot decode, even under a .jpeg name.
-async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<File> {
+async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<ArrayBuffer> {
   const context = ImageManipulator.manipulate(uri);
   const edgeLength = LIMITS.photoEdgePixelCount;
   if (Math.max(width, height) > edgeLength) {
@@ -17,7 +17,8 @@ async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<
   }
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return new File(result.uri);
+  const jpegFile = new File(result.uri);
+  return jpegFile.arrayBuffer().finally(() => jpegFile.delete());
 }
 
 export const nativePhotoPicker: PhotoPicker = {
@@ -26,9 +27,7 @@ export const nativePhotoPicker: PhotoPicker = {
     const result = await runSystemPrompt(() => launchImageLibraryAsync({ mediaTypes: ['images'] }));
     const asset = result.assets?.[0];
     if (!asset) return null;
-    const file = await convertToJpeg(asset);
-    const bytes = await file.arrayBuffer();
-    file.delete();
-    return bytes;
+    // `asset.uri` is an unencrypted copy in the app's cache, which would outlast a sign-out.
+    return convertToJpeg(asset).finally(() => new File(asset.uri).delete());
   },
 };

@@ -8,15 +8,14 @@ import { RADIUS, SPACING, useTheme } from '../../theme';
 import { useChat } from './chat-provider';
 import { PrivateImage } from './private-image';
 
-export function DraftPhoto(): ReactElement | null {
+export function DraftPhoto({ isLoading }: { isLoading: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { composer } = useChat();
   const photo = useStore(composer.store, (state) => state.draft.photo);
-  const isUploading = useStore(composer.store, (state) => state.isUploadingPhoto);
   const thumbnailStyle = [styles.thumbnail, { backgroundColor: colors.surface }];
 
-  if (isUploading) {
+  if (isLoading) {
     return (
       <View style={styles.row}>
         <ActivityIndicator color={colors.accent} style={thumbnailStyle} />

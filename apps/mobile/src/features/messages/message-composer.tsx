@@ -1,5 +1,5 @@
 import { isDraftSendable } from '@sorrel/client';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,21 +20,27 @@ export function MessageComposer(): ReactElement {
   const { composer } = useChat();
   const state = useStore(composer.store);
   const { text, isSendRequested } = state.draft;
-  const isSendEnabled = isDraftSendable(state) && !isSendRequested;
+  // Lasts until the photo is converted. On iOS, a second picker leaves the first call pending.
+  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
+  const isAddingPhoto = isPickingPhoto || state.isUploadingPhoto;
+  const isSendEnabled = isDraftSendable(state) && !isSendRequested && !isPickingPhoto;
 
   async function addPhoto(): Promise<void> {
+    setIsPickingPhoto(true);
     try {
       const bytes = await photoPicker.pickPhoto();
       if (bytes) await composer.attachPhoto(bytes);
     } catch {
       composer.setPhotoError('not_image');
+    } finally {
+      setIsPickingPhoto(false);
     }
   }
 
   return (
     <View style={styles.composer}>
       <ComposerNotice />
-      <DraftPhoto />
+      <DraftPhoto isLoading={isAddingPhoto} />
       <View style={styles.row}>
         <View
           style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}
@@ -44,7 +50,7 @@ export function MessageComposer(): ReactElement {
             label={t('messages.photo.add')}
             variant="plain"
             size={SIZE.control - 2}
-            isDisabled={state.isUploadingPhoto}
+            isDisabled={isAddingPhoto}
             onPress={() => void addPhoto()}
           />
           <TextInput
