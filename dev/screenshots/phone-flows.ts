@@ -98,14 +98,21 @@ async function captureOfflineStates({
 }: Recorder): Promise<void> {
   await disconnectNetwork(page);
   await clickControl('tab', 'Messages');
-  await page.getByRole('textbox').fill('When will my plan be ready?');
+  await page
+    .getByRole('textbox', { name: 'Message your care team' })
+    .fill('When will my plan be ready?');
   await clickControl('button', 'Send');
   await captureScreen('messages-offline', 'will send when connected');
   await clickControl('tab', 'Today');
   await clickControl('button', 'Log entry');
   await clickControl('tab', 'Water');
   await clickControl('button', 'Add 250 ml');
-  await captureScreen('today-offline', 'Pending');
+  await page.getByRole('button', { name: 'Pending' }).waitFor();
+  await page.getByText('Entry saved').waitFor({ state: 'hidden' });
+  await page.getByText('New entries are kept').first().scrollIntoViewIfNeeded();
+  await captureScreen('today-offline', 'New entries are kept');
+  await scrollToEnd(page);
+  await captureScreen('today-offline-end', 'Pending');
 }
 
 /** The screens of a patient with a plan and 90 days of records. */

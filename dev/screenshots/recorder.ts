@@ -16,13 +16,12 @@ export interface Recorder {
   captureScreen: (name: string, expectedText: string | RegExp) => Promise<void>;
 }
 
-/** Repeats until two consecutive screenshots are equal, which outlasts scripted animations. */
+/** Repeats until two consecutive screenshots are equal, which outlasts animations. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let screenshot: Buffer = Buffer.alloc(0);
   await expect(async () => {
     const previousScreenshot = screenshot;
     screenshot = await page.screenshot({
-      animations: 'disabled',
       style: '[data-testid=dev-panel-handle] { display: none }',
     });
     expect(screenshot.equals(previousScreenshot)).toBe(true);
