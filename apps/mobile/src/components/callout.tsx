@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, useTheme, type Tone } from '../theme';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -11,12 +11,21 @@ interface CalloutProps {
   detail?: string;
   tone?: Tone;
   icon?: IconName;
+  /** Limits text scaling, for a callout outside the scrolling content. */
+  isCompact?: boolean;
 }
 
 /** An inline notice. The `danger` tone is announced as an error. */
-export function Callout({ message, detail, tone = 'neutral', icon }: CalloutProps): ReactElement {
+export function Callout({
+  message,
+  detail,
+  tone = 'neutral',
+  icon,
+  isCompact = false,
+}: CalloutProps): ReactElement {
   const { colors } = useTheme();
   const isError = tone === 'danger';
+  const maxFontScale = isCompact ? COMPACT_FONT_SCALE : undefined;
   useAnnouncement(isError ? message : undefined);
   return (
     <View
@@ -30,10 +39,14 @@ export function Callout({ message, detail, tone = 'neutral', icon }: CalloutProp
         color={tone}
       />
       <View style={styles.text}>
-        <Text variant="label" weight="semibold" color={tone}>
+        <Text variant="label" weight="semibold" color={tone} maxFontSizeMultiplier={maxFontScale}>
           {message}
         </Text>
-        {detail ? <Text variant="label">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="label" maxFontSizeMultiplier={maxFontScale}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -66,10 +66,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minWidth: SIZE.touchTarget,
+    maxWidth: '100%',
     minHeight: SIZE.touchTarget,
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },
 });

@@ -22,13 +22,16 @@ export function ComposerNotice(): ReactElement | null {
     return (
       <Callout
         tone="danger"
+        isCompact
         message={t('messages.tooLong', { limit: formatNumber(LIMITS.messageLength) })}
         detail={t('messages.shortenBy', { excess: formatNumber(excessCount) })}
       />
     );
   }
   if (state.photoError) {
-    return <Callout tone="danger" message={t(`messages.photo.errors.${state.photoError}`)} />;
+    return (
+      <Callout tone="danger" isCompact message={t(`messages.photo.errors.${state.photoError}`)} />
+    );
   }
   if (isOnline && connectionStatus !== 'disconnected') return null;
 
@@ -38,6 +41,7 @@ export function ComposerNotice(): ReactElement | null {
   return (
     <Callout
       tone="warning"
+      isCompact
       icon="cloud-offline-outline"
       message={t('messages.offline.notice')}
       detail={isDraftSendable(state) ? hint : undefined}

@@ -24,6 +24,7 @@ export function PortionPicker({ value, onChange }: PortionPickerProps): ReactEle
             key={factor}
             label={formatPortionSymbol(factor)}
             labelVariant="heading"
+            isCompact
             accessibilityLabel={formatPortion(factor)}
             isSelected={factor === value}
             onPress={() => onChange(factor)}

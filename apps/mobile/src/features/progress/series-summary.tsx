@@ -36,7 +36,7 @@ export function SeriesSummary({ series, targetText }: SeriesSummaryProps): React
                 strokeDasharray="6 4"
               />
             </Svg>
-            <Text variant="label" weight="semibold" color="accent">
+            <Text variant="label" weight="semibold" color="accent" style={styles.legendText}>
               {t('progress.target', { target: targetText })}
             </Text>
           </View>
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  legendText: { flexShrink: 1 },
 });

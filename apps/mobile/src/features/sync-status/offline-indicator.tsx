@@ -5,20 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Text } from '../../components';
 import { describeErrorReason } from '../../i18n';
 import { useSyncStatus } from '../../store';
-import { RADIUS, SPACING, useTheme } from '../../theme';
+import { RADIUS, SPACING, useIsLargeText, useTheme } from '../../theme';
 import { useSyncRefresh } from './use-sync-refresh';
 
 /** Appears without a network, and when requests fail or time out although there is one. */
 export function OfflineIndicator(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { isOnline, errorReason } = useSyncStatus();
   const { refreshing, onRefresh } = useSyncRefresh();
   const failureMessage = errorReason && describeErrorReason(errorReason);
   const message = isOnline ? failureMessage : t('syncStatus.offline');
   if (!message) return null;
   return (
-    <View style={[styles.indicator, { backgroundColor: colors.warningMuted }]}>
+    <View
+      style={[
+        styles.indicator,
+        isLargeText && styles.stacked,
+        { backgroundColor: colors.warningMuted },
+      ]}
+    >
       <Icon name="cloud-offline-outline" color="warning" />
       <Text
         role="status"
@@ -26,7 +33,7 @@ export function OfflineIndicator(): ReactElement | null {
         variant="small"
         weight="semibold"
         color="warning"
-        style={styles.message}
+        style={!isLargeText && styles.message}
       >
         {message}
       </Text>
@@ -50,5 +57,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.card,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   message: { flex: 1 },
 });

@@ -19,6 +19,13 @@
   --bar-color: var(--color-food);
 }
 
+/* The calcium label wraps on some days. Its bar stays level with those of the other days. */
+.total:last-child {
+  display: grid;
+  flex: 1;
+  align-content: space-between;
+}
+
 .total strong {
   color: var(--color-text-primary);
   font-size: var(--mantine-font-size-sm);
