@@ -34,6 +34,10 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorReason(error: unknown, reason: ApiErrorReason): boolean {
+  return error instanceof ApiError && error.reason === reason;
+}
+
 export function convertAxiosError(error: AxiosError): ApiError {
   if (!error.response) {
     const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;

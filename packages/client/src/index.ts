@@ -1,4 +1,4 @@
-export { ApiError, type ApiErrorReason } from './api-error';
+export { ApiError, hasErrorReason, type ApiErrorReason } from './api-error';
 export { createPatientApi, type PatientApi } from './patient-api';
 export { createStaffApi, type StaffApi } from './staff-api';
 export { getRetryDelayMs } from './retry-delay';

@@ -6,4 +6,5 @@ export * from './initials';
 export * from './join-details';
 export * from './meals';
 export * from './plan';
+export * from './toggle-element';
 export * from './tracking';

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@sorrel/contracts';
-import { formatDate } from '@sorrel/domain';
+import { formatDateWithOptionalYear } from '@sorrel/domain';
 
 import { i18n } from './i18n';
 
@@ -10,6 +10,5 @@ export function formatRelativeDate(
   style: 'short' | 'monthDay',
 ): string {
   if (date === currentDate) return i18n.t('common.today');
-  const isCurrentYear = date.slice(0, 4) === currentDate.slice(0, 4);
-  return formatDate(date, isCurrentYear ? style : 'monthDayYear');
+  return formatDateWithOptionalYear(date, currentDate, style);
 }

@@ -49,7 +49,3 @@ export function describeError(error: unknown): ErrorDescription {
   );
   return { message, fieldMessages };
 }
-
-export function hasErrorReason(error: unknown, reason: ApiErrorReason): boolean {
-  return error instanceof ApiError && error.reason === reason;
-}

@@ -1,7 +1,6 @@
 import type {
   DateRange,
   LogEntry,
-  Page,
   PlanVersion,
   PlanVersionDetail,
   ResolvedPlan,
@@ -9,18 +8,17 @@ import type {
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGING, fetchAllPages } from './paging';
+import { CURSOR_PAGING, fetchAllPages, flattenPages } from './paging';
 import { patientKeys } from './patients';
 import { queryClient } from './query-client';
 import { staffApi } from './staff-api';
 
 function getPlanKey(patientId: string): string[] {
-  return ['patients', patientId, 'plan'];
+  return [...patientKeys.all, patientId, 'plan'];
 }
 
 /** What the patient was given on some days, and what she logged on them. */
@@ -46,13 +44,12 @@ export function useDeliveredPlanQuery(
   });
 }
 
-export function usePlanVersionsQuery(
-  patientId: string,
-): UseInfiniteQueryResult<InfiniteData<Page<PlanVersion>>> {
+export function usePlanVersionsQuery(patientId: string): UseInfiniteQueryResult<PlanVersion[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: [...getPlanKey(patientId), 'versions'],
     queryFn: ({ pageParam }) => staffApi.listPlanVersions(patientId, { cursor: pageParam }),
+    select: flattenPages,
   });
 }
 

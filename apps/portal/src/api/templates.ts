@@ -1,5 +1,4 @@
 import type {
-  Page,
   Template,
   TemplateInput,
   TemplateQuery,
@@ -9,11 +8,10 @@ import type {
 import {
   keepPreviousData,
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGING } from './paging';
+import { CURSOR_PAGING, flattenPages } from './paging';
 import { queryClient } from './query-client';
 import { staffApi } from './staff-api';
 
@@ -21,12 +19,13 @@ const TEMPLATE_LISTS_KEY = ['templates', 'lists'];
 
 export function useTemplatesQuery(
   query: Omit<TemplateQuery, 'cursor'>,
-): UseInfiniteQueryResult<InfiniteData<Page<TemplateSummary>>> {
+): UseInfiniteQueryResult<TemplateSummary[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: [...TEMPLATE_LISTS_KEY, query],
     queryFn: ({ pageParam }) => staffApi.listTemplates({ ...query, cursor: pageParam }),
     placeholderData: keepPreviousData,
+    select: flattenPages,
   });
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@sorrel/contracts';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '../api-error';
+import { hasErrorReason } from '../api-error';
 import type { ChatConnection } from './chat-connection';
 import {
   applyReadReceipt,
@@ -76,7 +76,7 @@ export class ChatHistory {
       this.markMessagesRead();
     } catch (error) {
       // Access was withdrawn, or a restored database lacks afterId. A retry starts from empty.
-      if (error instanceof ApiError && error.reason === 'not_found') {
+      if (hasErrorReason(error, 'not_found')) {
         this.receipts.clear();
         this.store.setState(this.store.getInitialState());
       }

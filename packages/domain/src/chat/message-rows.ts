@@ -5,7 +5,7 @@ import {
   type Message,
 } from '@sorrel/contracts';
 
-import { getDateInTimeZone, MINUTE_MS } from '../dates';
+import { getTimestampDate, MINUTE_MS } from '../dates';
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -42,7 +42,7 @@ export function createMessageRows(
   const lastOwnMessage = messages.filter((message) => getSenderSide(message) === ownSide).at(-1);
   const datedMessages = messages.map((message) => ({
     message,
-    date: getDateInTimeZone(new Date(message.sentAt), timeZone),
+    date: getTimestampDate(message.sentAt, timeZone),
   }));
   return datedMessages.map((current, index) => ({
     ...current,

@@ -26,8 +26,20 @@ const DATE_FORMATS = {
   long: createDateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
 };
 
-export function formatDate(date: CalendarDate, style: keyof typeof DATE_FORMATS): string {
+type DateStyle = keyof typeof DATE_FORMATS;
+
+export function formatDate(date: CalendarDate, style: DateStyle): string {
   return DATE_FORMATS[style].format(new Date(date));
+}
+
+/** Uses `style` in the year of `currentDate`, and "Nov 20, 2026" in any other year. */
+export function formatDateWithOptionalYear(
+  date: CalendarDate,
+  currentDate: CalendarDate,
+  style: DateStyle,
+): string {
+  const isCurrentYear = date.slice(0, 4) === currentDate.slice(0, 4);
+  return formatDate(date, isCurrentYear ? style : 'monthDayYear');
 }
 
 /** "Jan 11 – 17", or "Jan 25 – Feb 7" across months. */
@@ -36,6 +48,11 @@ export function formatDateRange({ fromDate, toDate }: DateRange): string {
   if (fromDate === toDate) return start;
   const isSameMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
   return `${start} – ${formatDate(toDate, isSameMonth ? 'day' : 'monthDay')}`;
+}
+
+/** "Jan 11 – 17, 2027" */
+export function formatDateRangeWithYear(range: DateRange): string {
+  return `${formatDateRange(range)}, ${range.toDate.slice(0, 4)}`;
 }
 
 /** "6:15 PM" */

@@ -1,4 +1,4 @@
-import type { CalendarDate, EntryTime } from '@sorrel/contracts';
+import type { CalendarDate, EntryTime, Timestamp } from '@sorrel/contracts';
 
 import { DAY_MS, MINUTE_MS } from './time-units';
 
@@ -46,6 +46,10 @@ export function getDateAtOffset(instant: Date, utcOffsetMinutes: number): Calend
 
 export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
   return getDateAtOffset(instant, getUtcOffsetMinutes(instant, timeZone));
+}
+
+export function getTimestampDate(timestamp: Timestamp, timeZone: string): CalendarDate {
+  return getDateInTimeZone(new Date(timestamp), timeZone);
 }
 
 export function getEntryTime(instant: Date, timeZone: string): EntryTime {

@@ -6,6 +6,7 @@ import {
   getEarlierDate,
   getHistoryStart,
   getLaterDate,
+  getTimestampDate,
   getTrailingRange,
 } from '../dates';
 
@@ -23,10 +24,7 @@ export function getHealthSyncRange(
   if (lastSyncAt === null) return getTrailingRange(currentDate, FIRST_SYNC_DAY_COUNT);
 
   // lastSyncAt comes from the server's clock, which may be ahead of the device's.
-  const lastSyncDate = getEarlierDate(
-    getDateInTimeZone(new Date(lastSyncAt), timeZone),
-    currentDate,
-  );
+  const lastSyncDate = getEarlierDate(getTimestampDate(lastSyncAt, timeZone), currentDate);
   const overlapStart = addDays(lastSyncDate, -OVERLAP_DAY_COUNT);
   return {
     fromDate: getLaterDate(overlapStart, getHistoryStart(currentDate)),

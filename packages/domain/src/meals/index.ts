@@ -1,5 +1,6 @@
 export * from './clean-recipe-markdown';
 export * from './day-meals';
+export { formatFraction } from './ingredient-amounts';
 export * from './leading-amount';
 export * from './meal-status';
 export * from './plan-entries';

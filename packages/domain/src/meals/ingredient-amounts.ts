@@ -77,7 +77,8 @@ function formatDecimal(quantity: number): string {
   return formatNumber(quantity, 3);
 }
 
-function formatFraction(quantity: number): string {
+/** "1½", or a decimal when no symbol matches. */
+export function formatFraction(quantity: number): string {
   const integerPart = Math.floor(quantity);
   const fraction = Object.entries(FRACTIONS).find(
     ([, value]) => Math.abs(quantity - integerPart - value) < 0.001,

@@ -1,4 +1,4 @@
-import { ApiError } from '@sorrel/client';
+import { hasErrorReason } from '@sorrel/client';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export function CodeSignInForm(): ReactElement {
   const { t } = useTranslation();
   const { form, submitCode, requestCode, isSigningIn, isRequestingCode, requestedEmail, error } =
     useCodeSignIn();
-  const isRejected = error instanceof ApiError && error.reason === 'sign_in_failed';
+  const isRejected = hasErrorReason(error, 'sign_in_failed');
 
   return (
     <Card style={styles.card}>

@@ -1,5 +1,5 @@
 import type { JournalEntry } from '@sorrel/contracts';
-import { getDateInTimeZone, getMood } from '@sorrel/domain';
+import { getMood, getTimestampDate } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,7 @@ export function JournalCard({ entry, isSelected, onPress }: JournalCardProps): R
   const { colors } = useTheme();
   const { id, title, body, tags, comments } = entry;
   const mood = getMood(entry.mood);
-  const date = getDateInTimeZone(new Date(entry.createdAt), useTimeZone());
+  const date = getTimestampDate(entry.createdAt, useTimeZone());
   const dateText = formatRelativeDate(date, useCurrentDate(), 'short');
   const hasPills = useRecordSyncState(id) !== 'synced' || tags.length + comments.length > 0;
   const hiddenTagCount = tags.length - VISIBLE_TAG_COUNT;

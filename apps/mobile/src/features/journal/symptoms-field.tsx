@@ -1,4 +1,4 @@
-import { SYMPTOM_TAGS } from '@sorrel/domain';
+import { SYMPTOM_TAGS, toggleElement } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,10 +17,6 @@ export function SymptomsField({ value, error, onChange }: SymptomsFieldProps): R
   // An entry keeps a tag that this version of the app does not offer.
   const tags = [...new Set([...SYMPTOM_TAGS, ...value])];
 
-  function toggleTag(tag: string): void {
-    onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
-  }
-
   return (
     <Field label={t('journal.fields.tags')} labelNote={t('logForm.optional')} error={error}>
       <View style={styles.tags}>
@@ -31,7 +27,7 @@ export function SymptomsField({ value, error, onChange }: SymptomsFieldProps): R
             label={tag}
             fill="surface"
             isSelected={value.includes(tag)}
-            onPress={() => toggleTag(tag)}
+            onPress={() => onChange(toggleElement(value, tag))}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { ApiError } from '@sorrel/client';
+import { ApiError, hasErrorReason } from '@sorrel/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ export function PasskeyErrorCallout({ error }: { error: Error }): ReactElement |
   if (error instanceof ApiError && error.fieldErrors.passkeys === 'too_big') {
     return <Callout tone="danger" message={t('passkeys.errors.limitReached')} />;
   }
-  const isRejected = error instanceof ApiError && error.reason === 'sign_in_failed';
+  const isRejected = hasErrorReason(error, 'sign_in_failed');
   return (
     <Callout
       tone="danger"

@@ -1,5 +1,5 @@
 import type { Passkey, Timestamp } from '@sorrel/contracts';
-import { formatDate, getDateInTimeZone } from '@sorrel/domain';
+import { formatDate, getTimestampDate } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { useTimeZone } from '../../store';
 import { useDeletePasskeyMutation } from './passkey-requests';
 
 function formatLocalDate(timestamp: Timestamp, timeZone: string): string {
-  return formatDate(getDateInTimeZone(new Date(timestamp), timeZone), 'monthDayYear');
+  return formatDate(getTimestampDate(timestamp, timeZone), 'monthDayYear');
 }
 
 export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElement {

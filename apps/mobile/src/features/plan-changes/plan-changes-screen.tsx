@@ -1,4 +1,4 @@
-import { formatDate, getDateInTimeZone, groupBy } from '@sorrel/domain';
+import { formatDate, getTimestampDate, groupBy } from '@sorrel/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function PlanChangesScreen(): ReactElement {
   const isEmpty = itemChanges.length === 0 && targetChanges.length === 0 && notes.length === 0;
   const subtitle = plan
     ? t('planChanges.published', {
-        date: formatDate(getDateInTimeZone(new Date(plan.publishedAt), timeZone), 'monthDay'),
+        date: formatDate(getTimestampDate(plan.publishedAt, timeZone), 'monthDay'),
         name: plan.publishedByName,
       })
     : undefined;

@@ -1,5 +1,5 @@
 import type { PlanNote } from '@sorrel/contracts';
-import { formatDate, getDateInTimeZone } from '@sorrel/domain';
+import { formatDate, getTimestampDate } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { SIZE } from '../../theme';
 
 export function PlanNoteCard({ note, publishedAt, publishedByName }: PlanNote): ReactElement {
   const { t } = useTranslation();
-  const date = formatDate(getDateInTimeZone(new Date(publishedAt), useTimeZone()), 'monthDay');
+  const date = formatDate(getTimestampDate(publishedAt, useTimeZone()), 'monthDay');
   return (
     <Card style={styles.card}>
       <Avatar name={publishedByName} size={SIZE.touchTarget} />

@@ -1,10 +1,13 @@
+import { formatFraction } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Text } from '../../components';
 import { SIZE, SPACING } from '../../theme';
-import { formatPortion, formatPortionSymbol, PORTION_FACTORS } from './format-plan-item';
+import { formatPortion } from './format-plan-item';
+
+const PORTION_FACTORS = [0.25, 0.5, 0.75, 1, 1.5];
 
 interface PortionPickerProps {
   value: number;
@@ -22,7 +25,7 @@ export function PortionPicker({ value, onChange }: PortionPickerProps): ReactEle
         {PORTION_FACTORS.map((factor) => (
           <Chip
             key={factor}
-            label={formatPortionSymbol(factor)}
+            label={formatFraction(factor)}
             labelVariant="heading"
             isCompact
             accessibilityLabel={formatPortion(factor)}

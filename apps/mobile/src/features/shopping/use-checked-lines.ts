@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@sorrel/contracts';
-import { getHistoryStart, getWeekStart } from '@sorrel/domain';
+import { getHistoryStart, getWeekStart, toggleElement } from '@sorrel/domain';
 import { selectionAsync } from 'expo-haptics';
 import * as z from 'zod';
 
@@ -32,9 +32,7 @@ export function useCheckedLines(weekStart: CalendarDate): CheckedLines {
       );
       return {
         ...Object.fromEntries(retainedWeeks),
-        [weekStart]: keys.includes(lineKey)
-          ? keys.filter((key) => key !== lineKey)
-          : [...keys, lineKey],
+        [weekStart]: toggleElement(keys, lineKey),
       };
     });
     void awaitWrite(write);

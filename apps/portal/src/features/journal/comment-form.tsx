@@ -10,8 +10,7 @@ import { useBeforeUnload } from 'react-router';
 import { useCreateCommentMutation } from '../../api/records';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
-import { usePatient } from '../patient-detail/use-patient';
-import { usePatientFirstName } from '../plan/use-patient-first-name';
+import { usePatient, usePatientFirstName } from '../patient-detail/use-patient';
 
 // Unsent text outlives the form, so that staff can check another tab while writing.
 const unsentComments = new Map<string, JournalCommentInput>();

@@ -1,7 +1,7 @@
 import { ActionIcon, Box, Button, Group, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { logTypeSchema } from '@sorrel/contracts';
-import { formatDateRange } from '@sorrel/domain';
+import { formatDateRangeWithYear } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoCalendarOutline, IoChevronBack, IoChevronForward } from 'react-icons/io5';
 
@@ -35,7 +35,7 @@ export function LogsToolbar({ filters, onChange }: LogsToolbarProps): ReactNode 
           <IoChevronBack />
         </ActionIcon>
         <Title order={2} size="h3" miw={210} ta="center" aria-live="polite">
-          {formatDateRange(range)}, {range.toDate.slice(0, 4)}
+          {formatDateRangeWithYear(range)}
         </Title>
         <ActionIcon aria-label="Later dates" onClick={() => onChange(getAdjacentRange(range, 1))}>
           <IoChevronForward />

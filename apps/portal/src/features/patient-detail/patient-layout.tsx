@@ -1,9 +1,9 @@
 import { Stack } from '@mantine/core';
+import { hasErrorReason } from '@sorrel/client';
 import { idSchema } from '@sorrel/contracts';
 import type { ReactNode } from 'react';
 import { Outlet, useParams } from 'react-router';
 
-import { hasErrorReason } from '../../api/describe-error';
 import { usePatientQuery } from '../../api/patients';
 import { QueryState } from '../../components/query-state';
 import { NotFoundPage } from '../../layout/not-found-page';

@@ -5,3 +5,7 @@ import { useOutletContext } from 'react-router';
 export function usePatient(): Patient {
   return useOutletContext<Patient>();
 }
+
+export function usePatientFirstName(): string {
+  return usePatient().name.replace(/\s.*/, '');
+}

@@ -1,12 +1,17 @@
 import type { CalendarDate, EntryTime, PatientFlag, PatientSummary } from '@sorrel/contracts';
-import { countDaysBetween, formatDate, formatEntryTime, getDateInTimeZone } from '@sorrel/domain';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDateWithOptionalYear,
+  formatEntryTime,
+  getTimestampDate,
+} from '@sorrel/domain';
 
 export function formatLastLog(lastLog: EntryTime, currentDate: CalendarDate): string {
   const dayCount = countDaysBetween(lastLog.localDate, currentDate);
   if (dayCount === 0) return `Today, ${formatEntryTime(lastLog)}`;
   if (dayCount === 1) return `Yesterday, ${formatEntryTime(lastLog)}`;
-  const isCurrentYear = lastLog.localDate.slice(0, 4) === currentDate.slice(0, 4);
-  return formatDate(lastLog.localDate, isCurrentYear ? 'monthDay' : 'monthDayYear');
+  return formatDateWithOptionalYear(lastLog.localDate, currentDate, 'monthDay');
 }
 
 export function formatPlanDetail(
@@ -17,7 +22,7 @@ export function formatPlanDetail(
     return `${planEndDate < currentDate ? 'Ended' : 'Through'} ${formatDate(planEndDate, 'monthDay')}`;
   }
   if (!invitation) return null;
-  const invitationDate = getDateInTimeZone(new Date(invitation.createdAt), clinicTimeZone);
+  const invitationDate = getTimestampDate(invitation.createdAt, clinicTimeZone);
   return `Invited ${formatDate(invitationDate, 'monthDay')}`;
 }
 

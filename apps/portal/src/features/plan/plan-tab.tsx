@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { patientKeys } from '../../api/patients';
 import { staffApi } from '../../api/staff-api';
 import { useSnapshotQuery } from '../../api/use-snapshot-query';
 import { QueryState } from '../../components/query-state';
@@ -9,7 +10,9 @@ import { PlanEditor } from './plan-editor';
 
 export function PlanTab(): ReactNode {
   const { id } = usePatient();
-  const draftQuery = useSnapshotQuery(['patients', id, 'draft'], () => loadDraft(staffApi, id));
+  const draftQuery = useSnapshotQuery([...patientKeys.all, id, 'draft'], () =>
+    loadDraft(staffApi, id),
+  );
   return (
     <QueryState query={draftQuery}>
       {(loadedDraft) => <PlanEditor loadedDraft={loadedDraft} />}

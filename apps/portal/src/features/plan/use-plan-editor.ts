@@ -3,7 +3,7 @@ import {
   addDays,
   DAYS_PER_WEEK,
   formatDate,
-  formatDateRange,
+  formatDateRangeWithYear,
   getEarlierDate,
   getTargetsForDate,
   getWeekRange,
@@ -24,10 +24,7 @@ import { getPlanChanges, type PlanChanges } from './plan-changes';
 const PLAN_LABELS: CalendarLabels = {
   formatShortDay: (date) => `${formatDate(date, 'weekday')} ${formatDate(date, 'day')}`,
   formatDay: (date) => formatDate(date, 'medium'),
-  formatWeek: (weekStart) => {
-    const week = getWeekRange(weekStart);
-    return `${formatDateRange(week)}, ${week.toDate.slice(0, 4)}`;
-  },
+  formatWeek: (weekStart) => formatDateRangeWithYear(getWeekRange(weekStart)),
 };
 
 interface PlanEditorModel {

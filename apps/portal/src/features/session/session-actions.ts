@@ -1,7 +1,7 @@
+import { hasErrorReason } from '@sorrel/client';
 import type { StaffSession } from '@sorrel/contracts';
 import { flushSync } from 'react-dom';
 
-import { hasErrorReason } from '../../api/describe-error';
 import { staffApi } from '../../api/staff-api';
 import { flushUnsavedWork } from './before-sign-out';
 import { getRemainingIdleMs, resetIdleTimer } from './idle-timer';

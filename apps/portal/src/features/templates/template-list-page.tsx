@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { IoAdd, IoAlbums } from 'react-icons/io5';
 import { Link } from 'react-router';
 
-import { flattenPages } from '../../api/paging';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { LoadMore } from '../../components/load-more';
@@ -49,9 +48,9 @@ export function TemplateListPage(): ReactNode {
           />
         </Group>
         <QueryState query={templatesQuery}>
-          {(data) =>
-            flattenPages(data).length > 0 ? (
-              <TemplateTable templates={flattenPages(data)} />
+          {(templates) =>
+            templates.length > 0 ? (
+              <TemplateTable templates={templates} />
             ) : (
               <EmptyState
                 icon={IoAlbums}

@@ -1,8 +1,8 @@
+import { hasErrorReason } from '@sorrel/client';
 import { idSchema } from '@sorrel/contracts';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { hasErrorReason } from '../../api/describe-error';
 import { staffApi } from '../../api/staff-api';
 import { useSnapshotQuery } from '../../api/use-snapshot-query';
 import { QueryState } from '../../components/query-state';

@@ -1,7 +1,7 @@
 import { ActionIcon, Anchor, Group, Text } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
 import type { TemplateCategory, TemplateSummary } from '@sorrel/contracts';
-import { formatDate, getDateInTimeZone, joinDetails } from '@sorrel/domain';
+import { formatDate, getTimestampDate, joinDetails } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoCalendar, IoRestaurant, IoTrashOutline } from 'react-icons/io5';
@@ -42,7 +42,7 @@ export function TemplateTable({ templates }: { templates: readonly TemplateSumma
         <tbody>
           {templates.map((template) => {
             const { label, icon, tone } = CATEGORY_STYLES[template.category];
-            const updatedDate = getDateInTimeZone(new Date(template.updatedAt), clinic.timeZone);
+            const updatedDate = getTimestampDate(template.updatedAt, clinic.timeZone);
             return (
               <tr key={template.id}>
                 <td>

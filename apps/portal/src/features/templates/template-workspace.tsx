@@ -1,9 +1,10 @@
 import { Button, Text, TextInput } from '@mantine/core';
+import { hasErrorReason } from '@sorrel/client';
 import { templateInputSchema } from '@sorrel/contracts';
 import { useRef, useState, type ReactNode } from 'react';
 import { IoCheckmarkCircle } from 'react-icons/io5';
 
-import { describeError, hasErrorReason } from '../../api/describe-error';
+import { describeError } from '../../api/describe-error';
 import { Callout } from '../../components/callout';
 import { Card } from '../../components/card';
 import { Pill } from '../../components/pill';

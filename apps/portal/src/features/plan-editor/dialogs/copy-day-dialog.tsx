@@ -1,5 +1,5 @@
 import { calendarDateSchema, type CalendarDate } from '@sorrel/contracts';
-import { copyPlanDay } from '@sorrel/domain';
+import { copyPlanDay, toggleElement } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoCopy } from 'react-icons/io5';
 import * as z from 'zod';
@@ -10,7 +10,7 @@ import { completeCopy, createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
 import { formatCount } from '../item-text';
 import { CopyModeInput, copyModeSchema } from './copy-mode-input';
-import { DAY_PICKER_DIALOG_WIDTH, DayPicker, toggleDate } from './day-picker';
+import { DAY_PICKER_DIALOG_WIDTH, DayPicker } from './day-picker';
 
 const schema = z.object({ targetDates: z.array(calendarDateSchema).min(1), mode: copyModeSchema });
 
@@ -41,7 +41,9 @@ export function CopyDayDialog({ sourceDate }: { sourceDate: CalendarDate }): Rea
         selectedDates={form.values.targetDates}
         excludedDate={sourceDate}
         error={form.errors.targetDates && 'Choose at least one day.'}
-        onToggle={(date) => form.setFieldValue('targetDates', (dates) => toggleDate(dates, date))}
+        onToggle={(date) =>
+          form.setFieldValue('targetDates', (dates) => toggleElement(dates, date))
+        }
       />
       <CopyModeInput
         isReplaced={(item) => form.values.targetDates.includes(item.date)}

@@ -1,5 +1,5 @@
 import { calendarDateSchema, type CalendarDate, type PlanItem } from '@sorrel/contracts';
-import { copyPlanItem } from '@sorrel/domain';
+import { copyPlanItem, toggleElement } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoCopy } from 'react-icons/io5';
 import * as z from 'zod';
@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../../forms/use-schema-form';
 import { completeCopy, createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
 import { formatCount } from '../item-text';
-import { DAY_PICKER_DIALOG_WIDTH, DayPicker, toggleDate } from './day-picker';
+import { DAY_PICKER_DIALOG_WIDTH, DayPicker } from './day-picker';
 
 const schema = z.object({ targetDates: z.array(calendarDateSchema).min(1) });
 
@@ -39,7 +39,9 @@ export function CopyItemDialog({ item }: { item: PlanItem }): ReactNode {
         type="checkbox"
         selectedDates={form.values.targetDates}
         error={form.errors.targetDates && 'Choose at least one day.'}
-        onToggle={(date) => form.setFieldValue('targetDates', (dates) => toggleDate(dates, date))}
+        onToggle={(date) =>
+          form.setFieldValue('targetDates', (dates) => toggleElement(dates, date))
+        }
       />
     </FormDialog>
   );

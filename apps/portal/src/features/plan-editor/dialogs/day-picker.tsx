@@ -19,10 +19,6 @@ interface DayPickerProps {
   onToggle: (date: CalendarDate) => void;
 }
 
-export function toggleDate(dates: readonly CalendarDate[], date: CalendarDate): CalendarDate[] {
-  return dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date];
-}
-
 /** Offers the editable days, starting with the week that the grid shows. */
 export function DayPicker({
   label,

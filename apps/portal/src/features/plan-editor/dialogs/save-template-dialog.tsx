@@ -1,10 +1,10 @@
 import { TextInput } from '@mantine/core';
+import { hasErrorReason } from '@sorrel/client';
 import { templateInputSchema, type CalendarDate, type PlanItem } from '@sorrel/contracts';
 import { createTemplateItems } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import { IoBookmark } from 'react-icons/io5';
 
-import { hasErrorReason } from '../../../api/describe-error';
 import { overwriteTemplate, saveTemplate } from '../../../api/templates';
 import { FormDialog } from '../../../components/form-dialog';
 import { showToast } from '../../../components/toast';

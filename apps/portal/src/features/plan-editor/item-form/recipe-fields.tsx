@@ -64,7 +64,6 @@ export function RecipeFields({ form, pathPrefix = '', values }: RecipeFieldsProp
           {...form.getInputProps(`${pathPrefix}recipeServingCount`)}
         />
         <AllergensInput
-          label="Allergens"
           className={classes.half}
           {...form.getInputProps(`${pathPrefix}allergens`)}
         />

@@ -3,7 +3,6 @@ import type { ItemContent, PlanItemKind } from '@sorrel/contracts';
 import { getTemplateCategory } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 
-import { flattenPages } from '../../../api/paging';
 import { TemplateLabel } from '../template-panel/template-label';
 import { useLoadTemplate } from '../template-panel/use-load-template';
 import { useTemplateSearch } from '../template-panel/use-template-search';
@@ -15,7 +14,7 @@ interface TemplateSelectProps {
 
 export function TemplateSelect({ kind, onSelect }: TemplateSelectProps): ReactNode {
   const { search, setSearch, templatesQuery } = useTemplateSearch(getTemplateCategory(kind));
-  const templates = templatesQuery.data ? flattenPages(templatesQuery.data) : [];
+  const templates = templatesQuery.data ?? [];
   const loadTemplate = useLoadTemplate(({ items: [item] }) => {
     if (item) onSelect(item);
     setSearch('');

@@ -10,7 +10,6 @@ import {
 } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 
-import { flattenPages } from '../../../api/paging';
 import { Card } from '../../../components/card';
 import { LoadMore } from '../../../components/load-more';
 import { QueryState } from '../../../components/query-state';
@@ -87,9 +86,9 @@ export function TemplatePanel(): ReactNode {
       </div>
       <div className={classes.list} tabIndex={cell ? undefined : 0}>
         <QueryState query={templatesQuery}>
-          {(data) =>
-            flattenPages(data).length > 0 ? (
-              <TemplateList templates={flattenPages(data)} cell={cell} />
+          {(templates) =>
+            templates.length > 0 ? (
+              <TemplateList templates={templates} cell={cell} />
             ) : (
               <Text c="dimmed" py="sm">
                 {isSearching

@@ -3,8 +3,7 @@ import type { TemplateCategory } from '@sorrel/contracts';
 import { useState } from 'react';
 
 import { useTemplatesQuery } from '../../../api/templates';
-
-const SEARCH_DELAY_MS = 200;
+import { SEARCH_DEBOUNCE_MS } from '../../../components/search-input';
 
 interface TemplateSearch {
   search: string;
@@ -17,7 +16,7 @@ export function useTemplateSearch(
   { shouldSearchAllCategories = false } = {},
 ): TemplateSearch {
   const [search, setSearch] = useState('');
-  const [debouncedSearch] = useDebouncedValue(search.trim(), SEARCH_DELAY_MS);
+  const [debouncedSearch] = useDebouncedValue(search.trim(), SEARCH_DEBOUNCE_MS);
   const templatesQuery = useTemplatesQuery({
     search: debouncedSearch,
     category: shouldSearchAllCategories && debouncedSearch ? undefined : category,

@@ -1,8 +1,8 @@
+import { hasErrorReason } from '@sorrel/client';
 import type { PlanVersion, PublishInput } from '@sorrel/contracts';
 import { isSamePlanContent, reusePublishedIds, type PlanContent } from '@sorrel/domain';
 import { createStore, type StoreApi } from 'zustand';
 
-import { hasErrorReason } from '../../../api/describe-error';
 import { recordEdit } from '../../plan-editor/edit-history';
 import { createDraftState, getPlanContent, hasUnsavedEdits, type DraftState } from './draft-state';
 import { loadDraft, type DraftApi, type LoadedDraft } from './load-draft';

@@ -4,7 +4,6 @@ import { formatDateTime, restorePlanVersion } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import { IoTime } from 'react-icons/io5';
 
-import { flattenPages } from '../../../api/paging';
 import { usePlanVersionsQuery } from '../../../api/plans';
 import { Dialog } from '../../../components/dialog';
 import { EmptyState } from '../../../components/empty-state';
@@ -83,7 +82,7 @@ export function HistoryDialog({ session, onClose }: HistoryDialogProps): ReactNo
       width={980}
       onClose={onClose}
     >
-      <QueryState query={versionsQuery}>{(data) => renderVersions(flattenPages(data))}</QueryState>
+      <QueryState query={versionsQuery}>{renderVersions}</QueryState>
     </Dialog>
   );
 }

@@ -7,10 +7,9 @@ import { IoArrowUndoOutline, IoChatbubble } from 'react-icons/io5';
 import { usePlanVersionQuery } from '../../../api/plans';
 import { Callout } from '../../../components/callout';
 import { QueryState } from '../../../components/query-state';
-import { usePatient } from '../../patient-detail/use-patient';
+import { usePatient, usePatientFirstName } from '../../patient-detail/use-patient';
 import { getPlanChanges, type PlanChanges } from '../plan-changes';
 import { ChangeList } from '../review/change-list';
-import { usePatientFirstName } from '../use-patient-first-name';
 
 interface VersionDetailProps {
   version: number;

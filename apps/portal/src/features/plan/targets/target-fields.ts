@@ -1,5 +1,5 @@
 import type { Targets, UnitSystem } from '@sorrel/contracts';
-import { formatDuration, formatMeasurement, formatNumber } from '@sorrel/domain';
+import { formatDuration, formatKcal, formatMeasurement, formatNumber } from '@sorrel/domain';
 import type { IconType } from 'react-icons';
 import {
   IoBody,
@@ -24,12 +24,7 @@ interface TargetField {
 const formatGrams = (value: number): string => `${formatNumber(value, 1)} g`;
 
 export const TARGET_FIELDS: Record<keyof Targets, TargetField> = {
-  kcal: {
-    label: 'Calories',
-    icon: IoFlame,
-    tone: 'food',
-    formatValue: (value) => `${formatNumber(value)} kcal`,
-  },
+  kcal: { label: 'Calories', icon: IoFlame, tone: 'food', formatValue: formatKcal },
   proteinG: { label: 'Protein', icon: IoEgg, tone: 'accent', formatValue: formatGrams },
   fiberG: { label: 'Fiber', icon: IoLeaf, tone: 'food', formatValue: formatGrams },
   calciumMg: {
