@@ -8,23 +8,17 @@ interface SentPush {
 
 interface FakePushSender extends PushSender {
   sentPushes: SentPush[];
-  registeredTokens: string[];
 }
 
 export function createFakePushSender(onSend?: (push: SentPush) => void): FakePushSender {
   const sentPushes: SentPush[] = [];
-  const registeredTokens: string[] = [];
   return {
     sentPushes,
-    registeredTokens,
     send(ownerId, title, body) {
       sentPushes.push({ ownerId, title, body });
       onSend?.({ ownerId, title, body });
       return Promise.resolve();
     },
-    registerToken(token) {
-      registeredTokens.push(token);
-      return Promise.resolve();
-    },
+    registerToken: () => Promise.resolve(),
   };
 }

@@ -21,7 +21,6 @@ export interface HttpClientOptions {
   getToken?: () => string | null;
   onSessionError?: (error: ApiError) => void;
   headers?: Record<string, string>;
-  timeoutMs?: number;
   /** Performs the requests. The default is the platform's adapter. */
   adapter?: AxiosAdapter;
 }
@@ -57,7 +56,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     baseURL: `${options.baseUrl}/v1`,
     adapter: options.adapter,
     headers: options.headers,
-    timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    timeout: DEFAULT_TIMEOUT_MS,
   });
 
   async function sendRequest(config: RequestConfig): Promise<unknown> {

@@ -31,7 +31,7 @@ export function useLogEntries(date?: CalendarDate): LogEntry[] {
   );
 }
 
-export function useLogEntry(entryId: string | undefined): LogEntry | undefined {
+export function useLogEntry(entryId: string): LogEntry | undefined {
   return useMergedLogEntries().find((entry) => entry.id === entryId && !entry.deletedAt);
 }
 

@@ -70,12 +70,6 @@
   outline-offset: 2px;
 }
 
-.tableHead th {
-  color: var(--color-text-secondary);
-  font-size: var(--mantine-font-size-sm);
-  font-weight: 600;
-}
-
 .toast {
   padding: 0.875rem 1rem;
   box-shadow: var(--shadow-floating);

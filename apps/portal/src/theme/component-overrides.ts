@@ -32,8 +32,4 @@ export const componentOverrides: MantineThemeComponents = {
     defaultProps: { color: 'accent', radius: 'xl', withItemsBorders: false },
     classNames: { root: classes.segments, label: classes.segment },
   },
-  Table: {
-    defaultProps: { verticalSpacing: 11, fz: 'md' },
-    classNames: { thead: classes.tableHead },
-  },
 };
