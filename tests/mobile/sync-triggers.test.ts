@@ -29,7 +29,7 @@ test('opening Today makes exactly one request', async () => {
 
   await launchApp(device);
 
-  // The socket's greeting is the last step of a launch that could cause a request.
+  // The `session.ready` frame is the last step of a launch that could cause a request.
   await waitFor(() => expect(emitSocketEvent.mock.calls.join()).toContain('session.ready'));
   await screen.findByText('Your clinic is preparing your plan');
   expect(device.network.requests).toEqual([PULL_REQUEST]);

@@ -7,11 +7,14 @@ import { useIsInDetailPane } from './split-view';
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   const { colors, shadows } = useTheme();
   // The detail pane has the card's own color, so a border replaces the shadow there.
-  const edge = useIsInDetailPane()
+  const edgeStyle = useIsInDetailPane()
     ? { borderWidth: 1, borderColor: colors.divider }
     : { boxShadow: shadows.card };
   return (
-    <View {...viewProps} style={[styles.card, { backgroundColor: colors.surface }, edge, style]} />
+    <View
+      {...viewProps}
+      style={[styles.card, { backgroundColor: colors.surface }, edgeStyle, style]}
+    />
   );
 }
 

@@ -14,7 +14,7 @@ interface DetailScreenProps {
   /** Actions pinned below the content and above the keyboard. */
   footer?: ReactNode;
   hasBackButton?: boolean;
-  /** False when the children bring their own list. */
+  /** False when the children render their own list. */
   isScrollable?: boolean;
   /** A new value remounts the content, which then starts at its top. */
   contentKey?: string;

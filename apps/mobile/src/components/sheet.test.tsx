@@ -25,11 +25,15 @@ function ScreenWithToast({ isSheetOpen }) {
   return isSheetOpen && <Sheet title="Form" onClose={jest.fn()} />;
 }
 
-function StackedSheets({ onCloseForm = jest.fn(), onCloseQuestion = jest.fn(), isAsking = true }) {
+function StackedSheets({
+  onCloseForm = jest.fn(),
+  onCloseQuestion = jest.fn(),
+  isQuestionOpen = true,
+}) {
   return (
     <>
       <Sheet title="Form" onClose={onCloseForm} />
-      {isAsking && <Sheet title="Question" onClose={onCloseQuestion} />}
+      {isQuestionOpen && <Sheet title="Question" onClose={onCloseQuestion} />}
     </>
   );
 }
@@ -43,7 +47,7 @@ test('a screen reader reaches only the topmost sheet', async () => {
 test('closing the topmost sheet exposes the one below it', async () => {
   await renderWithProviders(<StackedSheets />);
 
-  await screen.rerenderAsync(<StackedSheets isAsking={false} />);
+  await screen.rerenderAsync(<StackedSheets isQuestionOpen={false} />);
 
   expect(screen.getByRole('heading')).toHaveTextContent('Form');
 });

@@ -8,7 +8,7 @@ import { ScreenTitle, type ScreenTitleProps } from './screen-title';
 import { TabBarBackdrop } from './tab-bar-backdrop';
 
 interface TabScreenProps extends ScreenTitleProps {
-  /** False when the children bring their own list, styled with `useTabListStyle`. */
+  /** False when the children render their own list, styled with `useTabListStyle`. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
 }

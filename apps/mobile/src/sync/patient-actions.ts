@@ -32,7 +32,7 @@ export function createPatientActions(context: SyncContext): PatientActions {
   const { api, clock, store, cacheWriter, signal } = context;
 
   // Sends and pulls never overlap, so responses are applied in the server's order. They retry
-  // separately, so a write that keeps failing does not hold back a new plan.
+  // separately, so a write that keeps failing does not block a new plan.
   const runExclusive = pLimit(1);
   const requestSend = createRetryingTask({
     operation: () => sendWrites(context),

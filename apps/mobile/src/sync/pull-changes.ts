@@ -8,7 +8,7 @@ import type { SyncContext } from './sync-context';
 /** Returns undefined when the pull must start from the beginning. */
 function getCursor(cache: Cache, historyStart: CalendarDate): string | undefined {
   if (cache.cursor === null || cache.historyStart === null) return undefined;
-  // A clock that was set ahead pruned days that are needed again. Travel explains only one day.
+  // A clock that was set ahead pruned days that are needed again. Travel shifts at most one day.
   const hasMissingHistory = countDaysBetween(historyStart, cache.historyStart) > 1;
   return hasMissingHistory ? undefined : cache.cursor;
 }

@@ -55,7 +55,7 @@ export function useLiveUpdates(): void {
     return () => chatConnection.stop();
   }, [isOnline]);
 
-  // After the computer sleeps, the socket may be dead or waiting out a long backoff.
+  // After the computer sleeps, the socket may be half-open or in a long backoff delay.
   useWindowEvent('focus', () => {
     if (chatConnection.statusStore.getState() === 'disconnected') chatConnection.start();
     else chatConnection.sendPing();

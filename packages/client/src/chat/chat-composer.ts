@@ -109,7 +109,7 @@ export class ChatComposer {
     if (event === 'session.ready' && this.store.getState().draft.isSendRequested) this.sendDraft();
   }
 
-  // An edit withdraws a send request, so that a reconnect never sends half a sentence.
+  // An edit withdraws a send request, so that a reconnect never sends incomplete text.
   private editDraft(content: Partial<MessageContent>): void {
     this.store.setState(({ draft }) => ({
       draft: { ...draft, ...content, isSendRequested: false },

@@ -70,6 +70,6 @@ export function applyTemplate(
     date: addDays(startDate, dayOffset),
   }));
   const isReplaced = createReplacementFilter(templateItems, startDate);
-  const keptItems = mode === 'replace' ? items.filter((item) => !isReplaced(item)) : items;
-  return appendPlanItems(keptItems, copies);
+  const retainedItems = mode === 'replace' ? items.filter((item) => !isReplaced(item)) : items;
+  return appendPlanItems(retainedItems, copies);
 }

@@ -10,7 +10,7 @@ markdownParser.core.ruler.push('remove_images', ({ tokens }) => {
 });
 
 // The renderer treats a hard break as a block, which it cannot nest in bold text or a link.
-markdownParser.core.ruler.push('soften_breaks', ({ tokens }) => {
+markdownParser.core.ruler.push('convert_hard_breaks', ({ tokens }) => {
   for (const token of tokens.flatMap(({ children }) => children ?? [])) {
     if (token.type === 'hardbreak') token.type = 'softbreak';
   }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CompactText, Icon, SegmentedControl, Touchable } from '../../components';
 import { RADIUS, SPACING, useLayout, useTheme } from '../../theme';
 import type { LogFormType } from './log-form-values';
-import { LOG_TYPE_ICONS } from './log-type-icons';
+import { LOG_TYPE_STYLES } from './log-type-styles';
 import { rowStyles } from './row-styles';
 
 const TABS = ['food', 'activity', 'body', 'water', 'sleep'] as const;
@@ -25,7 +25,7 @@ export function LogTypeTabs({ type, onChange }: LogTypeTabsProps): ReactElement 
     <>
       <View role="tablist" style={[rowStyles.row, isNarrow && styles.narrowRow]}>
         {TABS.map((tab) => {
-          const { icon, tone } = LOG_TYPE_ICONS[tab];
+          const { icon, tone } = LOG_TYPE_STYLES[tab];
           const isSelected = tab === selectedTab;
           return (
             <Touchable

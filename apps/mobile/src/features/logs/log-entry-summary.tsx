@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, Text } from '../../components';
 import { useProfile } from '../../store';
 import { SPACING } from '../../theme';
-import { LOG_TYPE_ICONS } from '../log-form/log-type-icons';
+import { LOG_TYPE_STYLES } from '../log-form/log-type-styles';
 import { SyncBadge } from '../sync-status/sync-badge';
 import { getEntryTitle } from './get-entry-title';
 
@@ -34,7 +34,7 @@ export function LogEntrySummary({ entry, listDate }: LogEntrySummaryProps): Reac
   ];
   return (
     <View style={styles.summary}>
-      <IconTile {...LOG_TYPE_ICONS[type]} />
+      <IconTile {...LOG_TYPE_STYLES[type]} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text weight="semibold" numberOfLines={2} style={styles.title}>

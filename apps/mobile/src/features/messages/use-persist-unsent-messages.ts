@@ -28,7 +28,7 @@ export function usePersistUnsentMessages({ composer, outbox }: ChatThread): void
   const persistValue = useEffectEvent((value: UnsentMessages) => {
     if (JSON.stringify(value) === JSON.stringify(storedValue)) return;
     setStoredValue(value).catch(() => {
-      // The text stays in memory. Only a waiting message was promised to outlast a restart.
+      // The text stays in memory, so the failure is reported only after a send request.
       if (value.draft.isSendRequested) showToast({ message: t('errors.storage'), isError: true });
     });
   });

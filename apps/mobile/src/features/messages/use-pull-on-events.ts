@@ -17,7 +17,7 @@ export function usePullOnEvents(connection: ChatConnection, history: ChatHistory
 
   useEffect(() => {
     // Covers the time between the last pull and the socket's subscription, usually with no request.
-    async function pullIfBehind({
+    async function pullChangesIfStale({
       cursor = '',
       unreadMessageCount,
     }: PatientSyncState): Promise<void> {
@@ -27,7 +27,7 @@ export function usePullOnEvents(connection: ChatConnection, history: ChatHistory
     }
 
     return connection.subscribe((frame) => {
-      if (frame.event === 'session.ready') void pullIfBehind(frame.data);
+      if (frame.event === 'session.ready') void pullChangesIfStale(frame.data);
       else if (isPullNeeded(frame, history)) void actions.syncChanges();
     });
   }, [actions, connection, history, store]);

@@ -8,7 +8,7 @@ import { PlanItemCard } from '../plan/plan-item-card';
 import { ChangePill } from './change-pill';
 import { describeChange } from './describe-change';
 
-const KIND_ICONS = {
+const KIND_STYLES = {
   meal: { icon: 'restaurant', tone: 'food' },
   exercise: { icon: 'walk', tone: 'activity' },
   tip: { icon: 'bulb-outline', tone: 'sleep' },
@@ -18,7 +18,7 @@ const KIND_ICONS = {
 export function ItemChangeCard({ change }: { change: PlanItemChange }): ReactElement {
   const { t } = useTranslation();
   const { item } = change;
-  const { icon, tone } = KIND_ICONS[item.kind];
+  const { icon, tone } = KIND_STYLES[item.kind];
   const hasDetails =
     change.type !== 'removed' && (item.kind === 'meal' || item.kind === 'exercise');
   return (

@@ -16,18 +16,18 @@ interface MealActionsProps {
 export function MealActions({ meal, alternative, entry }: MealActionsProps): ReactElement {
   const { t } = useTranslation();
   const { markItem, unmarkItem } = usePlanActions();
-  const [chosenFactor, setChosenFactor] = useState<number | null>(null);
+  const [selectedFactor, setSelectedFactor] = useState<number | null>(null);
 
   const eatenFactor = entry ? (entry.values.portionFactor ?? 1) : 0;
   const isEaten = eatenFactor > 0;
-  const portionFactor = chosenFactor ?? (isEaten ? eatenFactor : 1);
+  const portionFactor = selectedFactor ?? (isEaten ? eatenFactor : 1);
   const isSelectionLogged =
     portionFactor === eatenFactor && entry?.values.name === (alternative ?? meal).title;
   const eatenLabel = t(isSelectionLogged ? 'plan.meal.status.eaten' : 'plan.meal.update');
 
   return (
     <>
-      <PortionPicker value={portionFactor} onChange={setChosenFactor} />
+      <PortionPicker value={portionFactor} onChange={setSelectedFactor} />
       <ActionRow
         secondary={
           entry

@@ -19,8 +19,8 @@ interface MealDetailProps {
 
 export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
   const { t } = useTranslation();
-  const [chosenRecipeId, setChosenRecipeId] = useState<string | null>(null);
-  const recipeId = chosenRecipeId ?? entry?.values.alternativeId;
+  const [selectedRecipeId, setSelectedRecipeId] = useState<string | null>(null);
+  const recipeId = selectedRecipeId ?? entry?.values.alternativeId;
   const alternative = meal.alternatives.find(({ id }) => id === recipeId);
   const recipe = alternative ?? meal;
   const otherRecipes = [meal, ...meal.alternatives].filter((other) => other !== recipe);
@@ -67,7 +67,7 @@ export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
               overline={t(other === meal ? 'plan.meal.planned' : 'plan.meal.alternative')}
               title={other.title}
               subtitle={formatMealSummary(other)}
-              onPress={() => setChosenRecipeId(other.id)}
+              onPress={() => setSelectedRecipeId(other.id)}
             />
           ))}
         </ListCard>

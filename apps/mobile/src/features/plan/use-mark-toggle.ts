@@ -16,17 +16,17 @@ export function useMarkToggle({ item, entry }: MarkTarget): () => void {
   const { markItem, unmarkItem, restoreEntry } = usePlanActions();
   const showToast = useToast();
 
-  function offerUndo(message: string, undo: () => Promise<boolean>): void {
+  function showUndoToast(message: string, undo: () => Promise<boolean>): void {
     showToast({ message, action: { label: t('common.undo'), onPress: () => void undo() } });
   }
 
   async function toggleMark(): Promise<void> {
     if (entry) {
-      if (await unmarkItem(entry.id)) offerUndo(t('plan.unmarked'), () => restoreEntry(entry));
+      if (await unmarkItem(entry.id)) showUndoToast(t('plan.unmarked'), () => restoreEntry(entry));
     } else if (item && (await markItem(item))) {
       const messageKey =
         item.kind === 'meal' ? 'plan.meal.markedEaten' : 'plan.exercise.markedDone';
-      offerUndo(t(messageKey), () => unmarkItem(item.id));
+      showUndoToast(t(messageKey), () => unmarkItem(item.id));
     }
   }
 

@@ -45,7 +45,7 @@ export function DayDetails({
             {totalText}
           </Text>
         </View>
-        {/* At 90 days a column is narrower than a finger, so these correct a near miss. */}
+        {/* At 90 days a column is narrower than a touch target, so these step by one day. */}
         <IconButton
           icon="chevron-back"
           label={t('progress.previousDay')}

@@ -4,7 +4,7 @@ import type { ProgressMetric } from '@sorrel/domain';
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
 import type { LogFormType } from '../log-form/log-form-values';
-import { LOG_TYPE_ICONS } from '../log-form/log-type-icons';
+import { LOG_TYPE_STYLES } from '../log-form/log-type-styles';
 
 export const METRIC_GROUP_NAMES = [
   'calories',
@@ -25,11 +25,11 @@ interface MetricGroup {
 
 export const METRIC_GROUPS: Record<MetricGroupName, MetricGroup> = {
   calories: { icon: 'flame', tone: 'food', metrics: ['kcalEaten', 'kcalBurned'] },
-  steps: { ...LOG_TYPE_ICONS.steps, metrics: ['stepCount'] },
-  water: { ...LOG_TYPE_ICONS.water, metrics: ['waterMl'] },
-  sleep: { ...LOG_TYPE_ICONS.sleep, metrics: ['sleepMin'] },
-  activity: { ...LOG_TYPE_ICONS.activity, metrics: ['activityMin'] },
-  body: { ...LOG_TYPE_ICONS.body, metrics: ['weightKg', 'waistCm', 'bloodPressure'] },
+  steps: { ...LOG_TYPE_STYLES.steps, metrics: ['stepCount'] },
+  water: { ...LOG_TYPE_STYLES.water, metrics: ['waterMl'] },
+  sleep: { ...LOG_TYPE_STYLES.sleep, metrics: ['sleepMin'] },
+  activity: { ...LOG_TYPE_STYLES.activity, metrics: ['activityMin'] },
+  body: { ...LOG_TYPE_STYLES.body, metrics: ['weightKg', 'waistCm', 'bloodPressure'] },
 };
 
 /** The log types that a metric is calculated from. "Add an entry" opens the first one. */

@@ -26,8 +26,8 @@ export function DateStrip({ selectedDate, onSelect }: DateStripProps): ReactElem
   const weekIndex = weekStarts.indexOf(getWeekStart(selectedDate));
   const pageWidth = Math.min(listPaneWidth, SIZE.column + 2 * margin);
   // On the narrowest phones, the days use part of the margin to keep their full touch target.
-  const spareWidth = pageWidth - DAYS_PER_WEEK * SIZE.touchTarget;
-  const paddingHorizontal = Math.min(margin - DATE_CELL_PADDING, Math.max(0, spareWidth / 2));
+  const remainingWidth = pageWidth - DAYS_PER_WEEK * SIZE.touchTarget;
+  const paddingHorizontal = Math.min(margin - DATE_CELL_PADDING, Math.max(0, remainingWidth / 2));
 
   useEffect(() => {
     listRef.current?.scrollToIndex({ index: weekIndex, animated: false });

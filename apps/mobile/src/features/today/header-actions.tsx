@@ -24,7 +24,7 @@ export function HeaderActions({
   const currentDate = useCurrentDate();
   const hasPlan = usePlan() !== null;
   const variant = isCollapsed ? 'plain' : 'surface';
-  const hasRoomForLabel = !isCollapsed && date === currentDate && !isNarrow && !isLargeText;
+  const isLabelVisible = !isCollapsed && date === currentDate && !isNarrow && !isLargeText;
   const shoppingProps = {
     icon: 'basket-outline',
     label: t('shopping.title'),
@@ -44,7 +44,7 @@ export function HeaderActions({
         />
       )}
       {hasPlan &&
-        (hasRoomForLabel ? (
+        (isLabelVisible ? (
           <Button {...shoppingProps} isCompact />
         ) : (
           <IconButton {...shoppingProps} />

@@ -14,7 +14,7 @@ export const LOG_TYPE_STYLES: Record<LogType, MetricStyle> = {
   active_energy: { ...METRIC_STYLES.kcalBurned, label: 'Active calories' },
 };
 
-export function getEntryName({ type, values }: LogEntry): string {
+export function getEntryTitle({ type, values }: LogEntry): string {
   return 'name' in values ? values.name : LOG_TYPE_STYLES[type].label;
 }
 

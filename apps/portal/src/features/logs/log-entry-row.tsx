@@ -10,7 +10,7 @@ import { usePatient } from '../patient-detail/use-patient';
 import {
   describeEntryTime,
   describePlannedMeal,
-  getEntryName,
+  getEntryTitle,
   LOG_TYPE_STYLES,
 } from './describe-log-entry';
 import classes from './log-day.module.css';
@@ -42,7 +42,7 @@ export function LogEntryRow({ entry }: { entry: LogEntry }): ReactNode {
         <Group gap="sm" wrap="nowrap">
           <IconTile icon={icon} tone={tone} size={36} />
           <Box miw={0}>
-            <Text fw={600}>{getEntryName(entry)}</Text>
+            <Text fw={600}>{getEntryTitle(entry)}</Text>
             {entry.type === 'food' && (
               <Text size="xs" c="dimmed">
                 {describePlannedMeal(entry.values)}

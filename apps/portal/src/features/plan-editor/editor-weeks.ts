@@ -11,7 +11,7 @@ import {
 
 import type { Editor } from './editor-context';
 
-const SPARE_WEEK_COUNT = 4;
+const TRAILING_WEEK_COUNT = 4;
 
 /** The first date of each week that `range` touches. */
 export function listWeekStarts(range: DateRange): CalendarDate[] {
@@ -32,5 +32,5 @@ export function getLastVisibleDate(
   requiredDates: readonly CalendarDate[],
 ): CalendarDate {
   const lastDate = [...requiredDates, ...items.map((item) => item.date)].reduce(getLaterDate);
-  return addDays(lastDate, SPARE_WEEK_COUNT * DAYS_PER_WEEK);
+  return addDays(lastDate, TRAILING_WEEK_COUNT * DAYS_PER_WEEK);
 }

@@ -7,7 +7,7 @@ import { Markdown } from '../../components/markdown';
 import { describeExercise, describeNutrients, formatCount, formatList } from './item-text';
 
 // On paper, a recipe stays in one column if it fits.
-const UNBROKEN_STYLE = { breakInside: 'avoid' } as const;
+const AVOID_BREAK_STYLE = { breakInside: 'avoid' } as const;
 
 function RecipeFacts({ recipe }: { recipe: Recipe }): ReactNode {
   const { portion, recipeServingCount, allergens } = recipe;
@@ -34,7 +34,7 @@ function RecipeFacts({ recipe }: { recipe: Recipe }): ReactNode {
 export function ItemDetails({ item }: { item: PlanItem }): ReactNode {
   return (
     <Stack gap="1.2em">
-      <Stack gap="0.6em" style={UNBROKEN_STYLE}>
+      <Stack gap="0.6em" style={AVOID_BREAK_STYLE}>
         {item.kind === 'meal' && <RecipeFacts recipe={item} />}
         {item.kind === 'exercise' && (
           <Text inherit fw={600}>
@@ -49,7 +49,7 @@ export function ItemDetails({ item }: { item: PlanItem }): ReactNode {
         )}
       </Stack>
       {item.alternatives.map((alternative) => (
-        <Stack key={alternative.id} gap="0.4em" style={UNBROKEN_STYLE}>
+        <Stack key={alternative.id} gap="0.4em" style={AVOID_BREAK_STYLE}>
           <Title order={3} fz="1.1em" lh={1.3}>
             Or instead: {alternative.title}
           </Title>

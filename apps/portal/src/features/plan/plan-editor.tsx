@@ -8,7 +8,7 @@ import { usePatient } from '../patient-detail/use-patient';
 import { EditorContext } from '../plan-editor/editor-context';
 import { EditorToolbar } from '../plan-editor/editor-toolbar';
 import { EditorWorkspace } from '../plan-editor/editor-workspace';
-import { LeaveGuard } from '../plan-editor/leave-guard';
+import { UnsavedChangesGuard } from '../plan-editor/unsaved-changes-guard';
 import { DraftSession } from './draft/draft-session';
 import { hasUnsavedEdits } from './draft/draft-state';
 import { DraftStatus } from './draft/draft-status';
@@ -61,7 +61,7 @@ export function PlanEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): React
         />
       </Stack>
       <PrintedWeek changes={changes} />
-      <LeaveGuard
+      <UnsavedChangesGuard
         hasUnsavedEdits={hasUnsavedEdits(state)}
         isAutosaving={hasUnsavedEdits(state) && !state.syncError && !state.conflict}
         flushEdits={() => session.syncDraft()}

@@ -86,7 +86,7 @@ export function usePlanEditor(session: DraftSession): PlanEditorModel {
     plan: {
       currentDate,
       patientAllergens: patient.allergens,
-      // In a first version every item is new, so marks would tell nothing.
+      // In a first version every item is new, so no item is marked as changed.
       changes: published ? changes.itemChanges : [],
       logEntries,
       getTargets: (date) =>

@@ -43,7 +43,7 @@ export function IdleSignOut(): ReactNode {
     };
   }, [startSignOut]);
 
-  function staySignedIn(): void {
+  function dismissWarning(): void {
     recordInput();
     setCountdownMs(null);
   }
@@ -54,9 +54,9 @@ export function IdleSignOut(): ReactNode {
       title="Are you still there?"
       icon={IoTime}
       tone="warning"
-      onClose={staySignedIn}
+      onClose={dismissWarning}
       footer={
-        <Button data-autofocus onClick={staySignedIn}>
+        <Button data-autofocus onClick={dismissWarning}>
           Stay signed in
         </Button>
       }

@@ -13,7 +13,7 @@ import { ConflictCallout } from '../plan-editor/conflict-callout';
 import { EditorToolbar } from '../plan-editor/editor-toolbar';
 import { EditorWorkspace } from '../plan-editor/editor-workspace';
 import { formatCount } from '../plan-editor/item-text';
-import { LeaveGuard } from '../plan-editor/leave-guard';
+import { UnsavedChangesGuard } from '../plan-editor/unsaved-changes-guard';
 import type { TemplateDraft } from './use-template-draft';
 
 const nameFormSchema = templateInputSchema.pick({ name: true });
@@ -89,7 +89,7 @@ export function TemplateWorkspace({ draft }: { draft: TemplateDraft }): ReactNod
           </Card>
         }
       />
-      <LeaveGuard hasUnsavedEdits={draft.hasUnsavedEdits} />
+      <UnsavedChangesGuard hasUnsavedEdits={draft.hasUnsavedEdits} />
     </>
   );
 }

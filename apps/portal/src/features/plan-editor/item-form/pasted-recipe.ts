@@ -3,7 +3,7 @@ const SERVING_COUNT_PATTERN = /\b(?:servings|serves)[:* ]+(\d+)/i;
 
 /**
  * Reads the name and yield that a pasted recipe states, as form text. Of a range such as "4-6" it
- * takes the lower number, so that the shopping list never falls short.
+ * takes the lower number, so that the shopping list never lists too little.
  */
 export function readPastedRecipe(markdown: string): { title: string; recipeServingCount: string } {
   return {

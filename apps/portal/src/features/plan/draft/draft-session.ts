@@ -50,7 +50,7 @@ export class DraftSession {
   /** `input.revision` is the reviewed revision, so edits that arrived since are never published. */
   publishDraft(input: PublishInput): Promise<PlanVersion> {
     const sendRequest = (): Promise<PlanVersion> => this.api.publishPlan(this.patientId, input);
-    // Publishing is idempotent, so one repeat tells a lost response from a failure.
+    // Publishing is idempotent, so one retry distinguishes a lost response from a failure.
     return this.enqueueTask(() => sendRequest().catch(sendRequest)).finally(() => this.syncDraft());
   }
 

@@ -26,7 +26,7 @@ export function HistoryDialog({ session, onClose }: HistoryDialogProps): ReactNo
   const patient = usePatient();
   const { clinic } = useSession();
   const versionsQuery = usePlanVersionsQuery(patient.id);
-  const [chosenVersion, setChosenVersion] = useState<number>();
+  const [selectedVersion, setSelectedVersion] = useState<number>();
 
   function restoreVersion(version: PlanVersionDetail): void {
     const { history, serverDraft } = session.store.getState();
@@ -36,15 +36,15 @@ export function HistoryDialog({ session, onClose }: HistoryDialogProps): ReactNo
   }
 
   function renderVersions(versions: readonly PlanVersion[]): ReactNode {
-    const liveVersion = versions[0]?.version;
-    if (liveVersion === undefined) {
+    const publishedVersion = versions[0]?.version;
+    if (publishedVersion === undefined) {
       return (
         <EmptyState icon={IoTime} headingLevel={3} title="Nothing published yet">
           Each version that you publish is kept here, with its changes.
         </EmptyState>
       );
     }
-    const selectedVersion = chosenVersion ?? liveVersion;
+    const displayedVersion = selectedVersion ?? publishedVersion;
     return (
       <div className={classes.columns}>
         <div role="group" aria-label="Versions">
@@ -52,12 +52,12 @@ export function HistoryDialog({ session, onClose }: HistoryDialogProps): ReactNo
             <button
               key={version}
               type="button"
-              aria-current={version === selectedVersion}
+              aria-current={version === displayedVersion}
               className={classes.version}
-              onClick={() => setChosenVersion(version)}
+              onClick={() => setSelectedVersion(version)}
             >
               <Group component="span" justify="space-between" fw={600}>
-                Version {version} {version === liveVersion && <Pill tone="food">Live</Pill>}
+                Version {version} {version === publishedVersion && <Pill tone="food">Live</Pill>}
               </Group>
               <Text span size="sm" c="dimmed">
                 {publishedByName}
@@ -69,7 +69,11 @@ export function HistoryDialog({ session, onClose }: HistoryDialogProps): ReactNo
           ))}
           <LoadMore query={versionsQuery} />
         </div>
-        <VersionDetail key={selectedVersion} version={selectedVersion} onRestore={restoreVersion} />
+        <VersionDetail
+          key={displayedVersion}
+          version={displayedVersion}
+          onRestore={restoreVersion}
+        />
       </div>
     );
   }

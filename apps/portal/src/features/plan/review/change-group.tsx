@@ -46,7 +46,7 @@ interface ChangeRowProps {
 
 export function ChangeRow({ type, label, previousValue, value, badge }: ChangeRowProps): ReactNode {
   const { tone, icon, label: typeLabel } = CHANGE_STYLES[type];
-  const isTitleKept = previousValue?.title === value?.title;
+  const isTitleUnchanged = previousValue?.title === value?.title;
   return (
     <li className={classes.row}>
       <Pill tone={tone} icon={icon}>
@@ -56,10 +56,10 @@ export function ChangeRow({ type, label, previousValue, value, badge }: ChangeRo
       <div className={classes.values}>
         {previousValue && (
           <div>
-            <Text component="del" td={isTitleKept ? 'none' : 'line-through'} c="dimmed">
+            <Text component="del" td={isTitleUnchanged ? 'none' : 'line-through'} c="dimmed">
               {previousValue.title}
             </Text>
-            <Text size="sm" c="dimmed" td={isTitleKept ? 'line-through' : 'none'}>
+            <Text size="sm" c="dimmed" td={isTitleUnchanged ? 'line-through' : 'none'}>
               {previousValue.details}
             </Text>
           </div>

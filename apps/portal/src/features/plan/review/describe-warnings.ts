@@ -51,13 +51,13 @@ function createItemLink(verb: string, item: PlanItem): WarningText['link'] {
 }
 
 /** A recipe that repeats gets one warning, for its first occurrence, with all of its dates. */
-function mergeRepeats<Warning extends { item: PlanItem }>(
+function mergeOccurrences<Warning extends { item: PlanItem }>(
   warnings: readonly Warning[],
   getKey: (warning: Warning) => string,
 ): (Warning & { datesText: string })[] {
-  return [...groupBy(warnings, getKey).values()].flatMap((repeats) => {
-    const datesText = formatDates(repeats.map(({ item }) => item.date));
-    return repeats[0] ? [{ ...repeats[0], datesText }] : [];
+  return [...groupBy(warnings, getKey).values()].flatMap((occurrences) => {
+    const datesText = formatDates(occurrences.map(({ item }) => item.date));
+    return occurrences[0] ? [{ ...occurrences[0], datesText }] : [];
   });
 }
 
@@ -112,7 +112,7 @@ export function describeWarnings(warnings: ReviewWarnings, firstName: string): W
     offTargetDays,
   } = warnings;
   const texts: WarningText[] = [
-    ...mergeRepeats(incompleteItems, ({ item, field }) => field + item.title).map(
+    ...mergeOccurrences(incompleteItems, ({ item, field }) => field + item.title).map(
       ({ item, field, datesText }): WarningText => ({
         tone: 'danger',
         title: 'Needed before publishing',
@@ -120,7 +120,7 @@ export function describeWarnings(warnings: ReviewWarnings, firstName: string): W
         link: createItemLink('Complete', item),
       }),
     ),
-    ...mergeRepeats(allergenConflicts, describeConflict).map((conflict): WarningText => ({
+    ...mergeOccurrences(allergenConflicts, describeConflict).map((conflict): WarningText => ({
       tone: 'danger',
       title: `Allergen conflict on ${conflict.datesText}`,
       message: `${describeConflict(conflict)}, which ${firstName}’s allergy list includes.`,

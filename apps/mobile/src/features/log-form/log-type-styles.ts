@@ -3,7 +3,7 @@ import type { LogType } from '@sorrel/contracts';
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
 
-export const LOG_TYPE_ICONS: Record<LogType, { icon: IconName; tone: Tone }> = {
+export const LOG_TYPE_STYLES: Record<LogType, { icon: IconName; tone: Tone }> = {
   food: { icon: 'restaurant', tone: 'food' },
   activity: { icon: 'walk', tone: 'activity' },
   steps: { icon: 'footsteps', tone: 'activity' },

@@ -7,7 +7,7 @@ import { Dialog } from '../../components/dialog';
 import { useBeforeSignOut } from '../session/before-sign-out';
 import { useEditor } from './editor-context';
 
-interface LeaveGuardProps {
+interface UnsavedChangesGuardProps {
   hasUnsavedEdits: boolean;
   /** While this is set, a navigation waits for the save instead of asking. */
   isAutosaving?: boolean;
@@ -16,11 +16,11 @@ interface LeaveGuardProps {
 }
 
 /** Asks before a navigation, a sign-out or closing the tab would lose edits. */
-export function LeaveGuard({
+export function UnsavedChangesGuard({
   hasUnsavedEdits,
   isAutosaving,
   flushEdits,
-}: LeaveGuardProps): ReactNode {
+}: UnsavedChangesGuardProps): ReactNode {
   const isFormOpen = useEditor().dialog?.type === 'itemForm';
   const shouldBlock = hasUnsavedEdits || isFormOpen;
   const blocker = useBlocker(
