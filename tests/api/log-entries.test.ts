@@ -4,7 +4,7 @@ import { getEntryTime } from '@sorrel/domain';
 import { beforeEach, expect, test } from 'vitest';
 
 import { buildLogEntry } from '../support/builders';
-import { getDayTotals } from './support/day-totals';
+import { getDayTotals } from '../support/records';
 import { startTestApp } from './support/test-app';
 
 const NOW = new Date('2027-01-20T17:00:00Z');

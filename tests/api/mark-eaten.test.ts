@@ -8,7 +8,7 @@ import {
   publishPlan,
   saveDraft,
 } from '../support/builders';
-import { getDayTotals } from './support/day-totals';
+import { getDayTotals } from '../support/records';
 import { startTestApp } from './support/test-app';
 
 const app = await startTestApp();

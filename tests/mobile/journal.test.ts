@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@sorrel/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildJournalEntry } from '../support/builders';
+import { addJournalEntry } from '../support/records';
 import {
   createDevice,
   enterText,
@@ -26,10 +26,6 @@ beforeEach(async () => {
   patient = await server.createPatient();
   device = createDevice();
 });
-
-function createEntry(fields, now) {
-  return patient.api.putJournalEntry(randomUUID(), buildJournalEntry(fields, now));
-}
 
 async function openJournal() {
   await launchSignedIn(patient, device);
@@ -73,7 +69,10 @@ test('acceptance check 8: an entry written offline is pending, then reaches staf
 
 test('acceptance check 9: a staff comment appears, and its push has no entry text', async () => {
   const token = randomUUID();
-  const entry = await createEntry({ title: 'Restless night', body: 'Too warm to settle.' });
+  const entry = await addJournalEntry(patient, {
+    title: 'Restless night',
+    body: 'Too warm to settle.',
+  });
   await patient.api.registerDeviceToken({ token, platform: 'android' });
   await openJournal();
 
@@ -112,7 +111,7 @@ test('a pending entry that corrupt storage destroyed is reported on Today', asyn
 });
 
 test('editing an entry keeps its other fields and its creation time', async () => {
-  const { createdAt, mood, tags } = await createEntry({ title: 'Restless night' });
+  const { createdAt, mood, tags } = await addJournalEntry(patient, { title: 'Restless night' });
   await openJournal();
 
   await pressControl('button', /Restless night/);
@@ -124,7 +123,7 @@ test('editing an entry keeps its other fields and its creation time', async () =
 });
 
 test('deleting an entry removes it for the patient and staff', async () => {
-  await createEntry({ title: 'Restless night' });
+  await addJournalEntry(patient, { title: 'Restless night' });
   await openJournal();
 
   await pressControl('button', /Restless night/);
@@ -208,8 +207,8 @@ test('the editor opens empty after an entry is saved', async () => {
 });
 
 test('a tablet shows the newest entry beside the list until another is selected', async () => {
-  await createEntry({ title: 'Newer entry' });
-  await createEntry({ title: 'Older entry' }, new Date(Date.now() - DAY_MS));
+  await addJournalEntry(patient, { title: 'Newer entry' });
+  await addJournalEntry(patient, { title: 'Older entry' }, new Date(Date.now() - DAY_MS));
   setWindowSize(WINDOW_SIZES.tablet);
   await openJournal();
   expect(await screen.findByRole('heading', { name: 'Newer entry' })).toBeOnTheScreen();

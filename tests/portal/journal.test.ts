@@ -1,5 +1,12 @@
-import { expect, expectNoAxeViolations, signInWithCode, test } from './support';
-import { addJournalEntry, getPastNoon, markDeleted, openWithLiveUpdates } from './support/records';
+import { addJournalEntry, getPastNoon, markDeleted } from '../support/records';
+import {
+  dropNextResponse,
+  expect,
+  expectNoAxeViolations,
+  openWithLiveUpdates,
+  signInWithCode,
+  test,
+} from './support';
 
 const COMMENT = 'Try a lighter blanket.';
 
@@ -62,11 +69,7 @@ test('a comment that is retried after a lost response is listed once', async ({
 }) => {
   await addJournalEntry(patient);
   await page.goto(`/patients/${patient.id}/journal`);
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
-  await page.route('**/comments', dropResponse, { times: 1 });
+  await dropNextResponse(page, '**/comments');
   await sendComment(page, COMMENT);
   await expect(page.getByRole('article').getByRole('alert')).toContainText('Can’t reach Sorrel');
   await expect(page.getByRole('textbox')).toHaveValue(COMMENT);

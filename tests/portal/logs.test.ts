@@ -1,9 +1,9 @@
 import { createMealEntry, getEntryTime } from '@sorrel/domain';
 
 import { buildEatenEntry, buildPlanItem, publishPlan } from '../support/builders';
+import { addLogEntry, getPastNoon, markDeleted } from '../support/records';
 import { TEST_CLINIC } from '../support/test-clinic';
-import { expect, expectNoAxeViolations, test } from './support';
-import { addLogEntry, getPastNoon, markDeleted, openWithLiveUpdates } from './support/records';
+import { expect, expectNoAxeViolations, openWithLiveUpdates, test } from './support';
 
 function getTotal(scope, label) {
   return scope

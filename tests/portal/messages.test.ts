@@ -1,10 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
-import { buildJournalEntry } from '../support/builders';
 import { rejectNewMessages } from '../support/message-faults';
 import { createJpeg } from '../support/test-images';
 import { connectSocket } from '../support/test-socket';
-import { expect, expectNoAxeViolations, signOut, test as base } from './support';
+import {
+  expect,
+  expectNoAxeViolations,
+  openWithLiveUpdates,
+  signOut,
+  test as base,
+} from './support';
 
 const test = base.extend({
   patientSocket: async ({ server, patient }, use) => {
@@ -17,16 +20,7 @@ const test = base.extend({
 const getInput = (page) => page.getByRole('textbox', { name: 'Message' });
 const getThread = (page) => page.getByRole('log', { name: 'Conversation' });
 
-/** Returns the page's socket when it is ready. */
-async function openLivePage(page, path) {
-  const readyPromise = page
-    .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived').then(() => socket));
-  await page.goto(path);
-  return readyPromise;
-}
-
-const openThread = (page, patient) => openLivePage(page, `/patients/${patient.id}/messages`);
+const openThread = (page, patient) => openWithLiveUpdates(page, `/patients/${patient.id}/messages`);
 
 async function sendText(page, text) {
   await getInput(page).fill(text);
@@ -179,7 +173,7 @@ test('scrolling up loads earlier messages and keeps the position', async ({
 });
 
 test('the patient list counts a new message without a reload', async ({ page, patientSocket }) => {
-  await openLivePage(page, '/patients');
+  await openWithLiveUpdates(page, '/patients');
   await page.getByText('Dana Whitfield').waitFor();
 
   await patientSocket.sendMessage({ text: 'Hello' });
@@ -192,51 +186,13 @@ test('the Messages tab counts a new message until it is opened', async ({
   patient,
   patientSocket,
 }) => {
-  await openLivePage(page, `/patients/${patient.id}/journal`);
+  await openWithLiveUpdates(page, `/patients/${patient.id}/journal`);
   await page.getByRole('link', { name: 'Messages' }).waitFor();
   await patientSocket.sendMessage({ text: 'Hello' });
 
   await page.getByRole('link', { name: 'Messages 1 unread' }).click();
 
   await expect(page.getByRole('link', { name: 'Messages', exact: true })).toBeVisible();
-});
-
-test('an open Journal tab shows a new entry without a reload', async ({ page, patient }) => {
-  const responsePromise = page.waitForResponse(/journal-entries/);
-  await openLivePage(page, `/patients/${patient.id}/journal`);
-  await responsePromise;
-
-  await patient.api.putJournalEntry(randomUUID(), buildJournalEntry());
-
-  await expect(page.getByText('Too warm to settle.')).toBeVisible();
-});
-
-test('a Journal tab shows an entry saved before its socket opened', async ({ page, patient }) => {
-  const entrySave = page
-    .waitForResponse(/journal-entries/)
-    .then(() => patient.api.putJournalEntry(randomUUID(), buildJournalEntry()));
-  await page.routeWebSocket('**/ws', (route) => entrySave.then(() => route.connectToServer()));
-
-  await page.goto(`/patients/${patient.id}/journal`);
-
-  await expect(page.getByText('Too warm to settle.')).toBeVisible();
-});
-
-test('a Journal tab shows an entry saved during its first fetch', async ({ page, patient }) => {
-  const socket = await openThread(page, patient);
-  async function saveEntryBeforeResponse(route) {
-    const response = await route.fetch();
-    await Promise.all([
-      socket.waitForEvent('framereceived', ({ payload }) => payload.includes('changes.available')),
-      patient.api.putJournalEntry(randomUUID(), buildJournalEntry()),
-    ]);
-    await route.fulfill({ response });
-  }
-  await page.route(/journal-entries/, saveEntryBeforeResponse, { times: 1 });
-
-  await page.getByRole('link', { name: 'Journal' }).click();
-
-  await expect(page.getByText('Too warm to settle.')).toBeVisible();
 });
 
 test('an empty thread passes axe', async ({ page, patient }) => {

@@ -10,12 +10,11 @@ import {
 } from '@sorrel/domain';
 
 import { buildEatenEntry, getClinicDate, publishPlan, saveDraft } from '../support/builders';
-import { expect, expectNoAxeViolations, openMenuDialog, test } from './support';
+import { dropNextResponse, expect, expectNoAxeViolations, openMenuDialog, test } from './support';
 import {
   addItem,
   buildLunch,
   confirmPublish,
-  dropNextResponse,
   editItem,
   getButton,
   getCard,
@@ -265,21 +264,24 @@ test.describe('with two versions', () => {
     });
   });
 
-  test('discarding the draft returns to the live version and can be undone', async ({
-    page,
-    staff,
-    patient,
-  }) => {
-    await editItem(page, 'Bean soup', { Name: 'Pea soup' });
-    const dialog = await openMenuDialog(page, 'More plan actions', 'Discard draft');
+  test.describe('discarding the draft', () => {
+    test.beforeEach(async ({ page }) => {
+      await editItem(page, 'Bean soup', { Name: 'Pea soup' });
+      const dialog = await openMenuDialog(page, 'More plan actions', 'Discard draft');
+      await getButton(dialog, 'Discard draft').click();
+      await expect(dialog).toBeHidden();
+    });
 
-    await getButton(dialog, 'Discard draft').click();
-    await expect(getCard(page, 'Bean soup')).toBeVisible();
-    expect(await staff.api.getDraft(patient.id)).toMatchObject({ savedAt: null });
+    test('returns to the published version', async ({ page, staff, patient }) => {
+      await expect(getCard(page, 'Bean soup')).toBeVisible();
+      expect(await staff.api.getDraft(patient.id)).toMatchObject({ savedAt: null });
+    });
 
-    await getButton(page, 'Undo').click();
-    expect(await getSavedDraft({ page, staff, patient })).toMatchObject({
-      items: [{ title: 'Pea soup' }],
+    test('can be undone', async ({ page, staff, patient }) => {
+      await getButton(page, 'Undo').click();
+
+      const { items } = await getSavedDraft({ page, staff, patient });
+      expect(items).toMatchObject([{ title: 'Pea soup' }]);
     });
   });
 });

@@ -1,8 +1,8 @@
 import { formatDate } from '@sorrel/domain';
 
 import { getClinicDate, publishPlan } from '../support/builders';
+import { addLogEntry, getPastNoon } from '../support/records';
 import { expect, expectNoAxeViolations, focusByTabbing, test } from './support';
-import { addLogEntry, getPastNoon } from './support/records';
 
 function getDayRow(page, instant) {
   return page.getByRole('row', { name: formatDate(getClinicDate(instant), 'short') });

@@ -3,12 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { createTemplateItems } from '@sorrel/domain';
 
 import { saveDraft } from '../support/builders';
-import { test as base, expect, expectNoAxeViolations, openMenuDialog } from './support';
+import {
+  dropNextResponse,
+  expect,
+  expectNoAxeViolations,
+  openMenuDialog,
+  test as base,
+} from './support';
 import {
   addItem,
   buildLunch,
   dragWithMouse,
-  dropNextResponse,
   editItem,
   getButton,
   getCard,

@@ -1,6 +1,6 @@
 export * from './app-state';
 export * from './interactions';
 export * from './launch-app';
-export * from './plan-steps';
+export * from './plans';
 export * from './server';
 export * from './switches';

@@ -2,9 +2,9 @@
 export const server = {};
 
 /** Starts `server` in a child process, on its own database. Call it at the top of a test file. */
-export function setUpServer(environment = {}) {
+export function setUpServer() {
   beforeAll(async () => {
-    Object.assign(server, await globalThis.startTestServer(environment));
+    Object.assign(server, await globalThis.startTestServer());
   });
   afterAll(() => server.stop?.());
 }

@@ -14,9 +14,9 @@ export default class TestEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.NodeWebSocket = WebSocket;
-    this.global.startTestServer = async (environment) => {
+    this.global.startTestServer = async () => {
       testServerModule ??= await tsImport('../../support/test-server.ts', import.meta.url);
-      return testServerModule.startTestServer(environment);
+      return testServerModule.startTestServer();
     };
     this.global.launchChromium = async () => {
       const { chromium } = await import('@playwright/test');

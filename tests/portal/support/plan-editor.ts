@@ -71,15 +71,3 @@ export async function dragWithMouse(source, target) {
   await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await source.dragTo(target, { steps: 10 });
 }
-
-/** The server handles the next matching request, but the page sees a network error. */
-export async function dropNextResponse(page, urlPattern) {
-  await page.route(
-    urlPattern,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}

@@ -121,10 +121,24 @@ test.each([
   expect(parseNewEntry('sleep', { sleepHours, sleepMinutes }).entry.values.minutes).toBe(450);
 });
 
+test.each(['70,5', '70.5'])('reads a weight of %j as 70.5 kg', (weight) => {
+  expect(parseNewEntry('body', { weight }).entry.values.weightKg).toBe(70.5);
+});
+
 test('an unedited amount keeps its stored value although it is shown rounded', () => {
   const { entry } = parseEdit({ type: 'water', values: { ml: 250 } }, { note: 'Tea' }, 'imperial');
 
   expect(entry).toMatchObject({ values: { ml: 250 }, note: 'Tea' });
+});
+
+test('editing the waist in inches leaves the stored weight unchanged', () => {
+  const { entry } = parseEdit(
+    { type: 'body', values: { weightKg: 70 } },
+    { waist: '34' },
+    'imperial',
+  );
+
+  expect(entry.values).toEqual({ weightKg: 70, waistCm: 86.36 });
 });
 
 test('clearing an optional field removes its value', () => {

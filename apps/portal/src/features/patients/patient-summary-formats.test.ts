@@ -24,6 +24,14 @@ it.each([
   expect(formatFlag('plan_ending', { planEndDate, currentDate })).toBe(expectedText);
 });
 
+it.each([
+  ['no_plan', 'No plan yet'],
+  ['unpublished_draft', 'Unpublished draft'],
+  ['unassigned', 'No assigned staff'],
+])('labels the %s flag "%s"', (flag, expectedText) => {
+  expect(formatFlag(flag, { currentDate })).toBe(expectedText);
+});
+
 it('counts the days since the last log in its flag', () => {
   const patient = { lastLog: { localDate: '2027-01-08' }, currentDate };
 

@@ -2,11 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays, getInstantInTimeZone } from '@sorrel/domain';
 
-import { buildJournalEntry, buildLogEntry, getClinicDate } from '../../support/builders';
-import { TEST_CLINIC } from '../../support/test-clinic';
+import { buildJournalEntry, buildLogEntry, getClinicDate } from './builders';
+import { TEST_CLINIC } from './test-clinic';
+
+export function getClinicInstant(date, time) {
+  return getInstantInTimeZone(date, time, TEST_CLINIC.timeZone);
+}
 
 export function getPastNoon(daysAgo) {
-  return getInstantInTimeZone(addDays(getClinicDate(), -daysAgo), '12:00', TEST_CLINIC.timeZone);
+  return getClinicInstant(addDays(getClinicDate(), -daysAgo), '12:00');
 }
 
 export function addLogEntry(patient, fields = {}, now = new Date()) {
@@ -22,13 +26,7 @@ export function markDeleted(record) {
   return { ...record, updatedAt: timestamp, deletedAt: timestamp };
 }
 
-/** Opens `path` and waits until the page's socket receives change events. */
-export async function openWithLiveUpdates(page, path) {
-  const socketReady = page
-    .waitForEvent('websocket')
-    .then((socket) =>
-      socket.waitForEvent('framereceived', ({ payload }) => payload.includes('session.ready')),
-    );
-  await page.goto(path);
-  await socketReady;
+export async function getDayTotals(staff, patientId, date) {
+  const { items } = await staff.api.listDayTotals(patientId, { fromDate: date, toDate: date });
+  return items[0];
 }
