@@ -48,7 +48,12 @@ async function captureScenarios(entries: ScenarioEntry[], databaseUrl: string): 
       await mkdir(scenarioDirectory);
 
       const page = await openScenario(browser, databaseUrl, scenario);
-      await scenario.runFlow(createRecorder(page, scenarioDirectory));
+      await scenario
+        .runFlow(createRecorder(page, scenarioDirectory))
+        .catch(async (error: unknown) => {
+          await page.screenshot({ path: path.join(scenarioDirectory, 'failure.png') });
+          throw error;
+        });
       await page.close();
     }
   } finally {

@@ -1,7 +1,7 @@
 import { PATIENT_ACCOUNTS } from '../seed/content/accounts';
 import { closeDetail, disconnectNetwork, openPreview, scrollToEnd } from './phone-actions';
 import type { Recorder } from './recorder';
-import { editSamplePlan } from './sample-draft';
+import { publishSampleDraft } from './sample-draft';
 import { submitSignInForm } from './sign-in';
 
 async function capturePlan({ page, clickControl, captureScreen }: Recorder): Promise<void> {
@@ -16,7 +16,7 @@ async function capturePlan({ page, clickControl, captureScreen }: Recorder): Pro
   await captureScreen('shopping-list', 'picked up');
   await closeDetail(page);
 
-  await editSamplePlan('published');
+  await publishSampleDraft();
   await captureScreen('today-updated', /\d\schanges/);
   await clickControl('button', /Your plan was updated/);
   await captureScreen('plan-changes', 'What changed');

@@ -1,6 +1,6 @@
 import { PATIENT_ACCOUNTS, STAFF_ACCOUNTS } from '../seed/content/accounts';
 import type { Recorder } from './recorder';
-import { editSamplePlan } from './sample-draft';
+import { saveSampleDraft } from './sample-draft';
 import { submitSignInForm } from './sign-in';
 
 interface DialogTrigger {
@@ -24,15 +24,21 @@ async function captureDialogs(
 }
 
 async function capturePatientTabs(recorder: Recorder, patientId: string): Promise<void> {
-  for (const tab of ['progress', 'logs', 'journal', 'messages', 'plan']) {
-    await recorder.page.goto(`/patients/${patientId}/${tab}`);
-    await recorder.captureScreen(tab, 'Care team');
+  await recorder.page.goto(`/patients/${patientId}`);
+  for (const [tab, expectedText] of [
+    ['Progress', 'Charts'],
+    ['Logs', 'Choose dates'],
+    ['Journal', 'Journal entries'],
+    ['Messages', /That helped today|No messages yet/],
+    ['Plan', 'Daily targets'],
+  ] as const) {
+    await recorder.clickControl('link', new RegExp(`^${tab}`));
+    await recorder.captureScreen(tab.toLowerCase(), expectedText);
   }
 }
 
 async function captureHistoryPatient(recorder: Recorder): Promise<void> {
-  const patientId = PATIENT_ACCOUNTS.history.id;
-  await capturePatientTabs(recorder, patientId);
+  await capturePatientTabs(recorder, PATIENT_ACCOUNTS.history.id);
   await recorder.page.getByText('Programs').click();
   await captureDialogs(recorder, {
     'plan-review': { button: 'Review and publish' },
@@ -48,14 +54,15 @@ async function captureHistoryPatient(recorder: Recorder): Promise<void> {
   });
   await recorder.page.getByRole('row').last().scrollIntoViewIfNeeded();
   await recorder.captureScreen('plan-end', 'Totals');
-  await recorder.page.goto(`/patients/${patientId}/progress?view=table`);
-  await recorder.captureScreen('progress-table', 'Care team');
+  await recorder.clickControl('link', 'Progress');
+  await recorder.page.getByText('Table', { exact: true }).click();
+  await recorder.captureScreen('progress-table', 'and target');
 }
 
 /** Every page and main dialog, with a patient who has a draft and 90 days of records. */
 export async function captureFullPortal(recorder: Recorder): Promise<void> {
   const { page, clickControl, captureScreen } = recorder;
-  await editSamplePlan('draft');
+  await saveSampleDraft();
   await page.goto('/');
   await captureScreen('sign-in', 'Sign in to your clinic');
   await submitSignInForm(page, STAFF_ACCOUNTS.admin.email);
@@ -70,7 +77,7 @@ export async function captureFullPortal(recorder: Recorder): Promise<void> {
   await clickControl('link', 'Staff');
   await captureScreen('staff', STAFF_ACCOUNTS.coach.email);
   await captureDialogs(recorder, { 'staff-add': { button: 'Add staff member' } });
-  await page.goto('/audit');
+  await clickControl('link', 'Audit log');
   await captureScreen('audit', PATIENT_ACCOUNTS.history.name);
   await page.goto('/account');
   await captureScreen('account', 'Add a passkey');
