@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -34,5 +36,7 @@ function createProject(platform, { watchPlugins, ...preset }) {
 
 export default {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
 };

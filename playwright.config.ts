@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/find-chromium';
@@ -5,7 +7,7 @@ import { findChromium } from './dev/find-chromium';
 export default defineConfig({
   testDir: 'tests/portal',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
