@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { Button, Icon, ScreenTitle, Touchable } from '../../apps/mobile/src/components';
 import { RADIUS, SIZE, SPACING, useTheme } from '../../apps/mobile/src/theme';
 import type { FakeAdapters } from '../fakes/mobile/create-fake-adapters';
+import { BiometricsSection } from './biometrics-section';
 import { HealthSection } from './health-section';
 import { NetworkSection } from './network-section';
 import { NotificationsSection } from './notifications-section';
@@ -32,6 +33,7 @@ export function DevPanel({ adapters }: { adapters: FakeAdapters }): ReactElement
             action={<Button label="Done" isCompact onPress={() => setIsOpen(false)} />}
           />
           <NetworkSection network={adapters.network} />
+          <BiometricsSection biometrics={adapters.biometrics} />
           <HealthSection adapters={adapters} />
           <NotificationsSection
             onTap={(text) => {

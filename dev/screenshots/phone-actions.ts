@@ -23,8 +23,18 @@ export async function closeDetail(page: Page): Promise<void> {
   if (await backButton.isVisible()) await backButton.click();
 }
 
-export async function disconnectNetwork(page: Page): Promise<void> {
+export async function toggleDevSwitch(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Open dev panel' }).click();
-  await page.getByRole('switch', { name: 'Network' }).click();
+  await page.getByRole('switch', { name }).click();
   await page.getByRole('button', { name: 'Done', exact: true }).click();
+}
+
+/** The preview derives the app's foreground state from the document's visibility. */
+export function reopenFromBackground(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
 }

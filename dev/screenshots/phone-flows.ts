@@ -1,5 +1,11 @@
 import { PATIENT_ACCOUNTS } from '../seed/content/accounts';
-import { closeDetail, disconnectNetwork, openPreview, scrollToEnd } from './phone-actions';
+import {
+  closeDetail,
+  openPreview,
+  reopenFromBackground,
+  scrollToEnd,
+  toggleDevSwitch,
+} from './phone-actions';
 import type { Recorder } from './recorder';
 import { publishSampleDraft } from './sample-draft';
 import { submitSignInForm } from './sign-in';
@@ -96,7 +102,7 @@ async function captureOfflineStates({
   clickControl,
   captureScreen,
 }: Recorder): Promise<void> {
-  await disconnectNetwork(page);
+  await toggleDevSwitch(page, 'Network');
   await clickControl('tab', 'Messages');
   await page
     .getByRole('textbox', { name: 'Message your care team' })
@@ -113,6 +119,23 @@ async function captureOfflineStates({
   await captureScreen('today-offline', 'New entries are kept');
   await scrollToEnd(page);
   await captureScreen('today-offline-end', 'Pending');
+}
+
+async function capturePhoto({ clickControl, captureScreen }: Recorder): Promise<void> {
+  await clickControl('button', 'Add a photo');
+  await clickControl('button', 'Send');
+  await captureScreen('messages-photo', /^Sent/);
+  await clickControl('button', 'View photo');
+  await captureScreen('photo-viewer', /^Sent/);
+  await clickControl('button', 'Close');
+}
+
+async function captureAppLock({ page, clickControl, captureScreen }: Recorder): Promise<void> {
+  await clickControl('tab', 'Settings');
+  await clickControl('switch', /^App lock/);
+  await toggleDevSwitch(page, 'Biometric match');
+  await reopenFromBackground(page);
+  await captureScreen('app-lock', 'Sorrel is locked');
 }
 
 /** The screens of a patient with a plan and 90 days of records. */
@@ -153,5 +176,7 @@ export async function captureEmptyApp(recorder: Recorder): Promise<void> {
     await clickControl('tab', tab);
     await captureScreen(tab.toLowerCase(), expectedText);
   }
+  await capturePhoto(recorder);
   await captureOfflineStates(recorder);
+  await captureAppLock(recorder);
 }

@@ -6,6 +6,7 @@ import type {
 export interface FakeBiometrics extends Biometrics {
   /** The message of every prompt shown so far. */
   promptMessages: string[];
+  getResult: () => AuthenticationResult;
   setResult: (result: AuthenticationResult) => void;
 }
 
@@ -19,6 +20,7 @@ export function createFakeBiometrics(): FakeBiometrics {
       promptMessages.push(promptMessage);
       return Promise.resolve(currentResult);
     },
+    getResult: () => currentResult,
     setResult: (result) => {
       currentResult = result;
     },
