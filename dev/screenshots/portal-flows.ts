@@ -37,8 +37,17 @@ async function capturePatientTabs(recorder: Recorder, patientId: string): Promis
   }
 }
 
+async function capturePrintedWeek({ page, captureScreen }: Recorder): Promise<void> {
+  await page.emulateMedia({ media: 'print' });
+  await page.evaluate(() => window.dispatchEvent(new Event('beforeprint')));
+  await captureScreen('plan-print', 'Ingredients');
+  await page.evaluate(() => window.dispatchEvent(new Event('afterprint')));
+  await page.emulateMedia({ media: 'screen' });
+}
+
 async function captureHistoryPatient(recorder: Recorder): Promise<void> {
   await capturePatientTabs(recorder, PATIENT_ACCOUNTS.history.id);
+  await capturePrintedWeek(recorder);
   await recorder.page.getByText('Programs').click();
   await captureDialogs(recorder, {
     'plan-review': { button: 'Review and publish' },

@@ -13,7 +13,7 @@ export const logs = {
   loggedOnDate: 'Logged on {{date}}',
   seeAll: 'See all {{count}}',
   seeFewer: 'See fewer',
-  empty: 'Nothing logged yet. Tap + to add food, activity, water, sleep or a measurement.',
+  empty: 'Nothing logged yet. Tap + to start.',
   editHint: 'Opens the entry to edit or delete',
   deleteEntry: 'Delete entry',
   deleteTitle: 'Delete this entry?',
