@@ -64,12 +64,31 @@ CREATE TABLE "log_entries" (
 	CONSTRAINT "log_entries_patient_id_id_pk" PRIMARY KEY("patient_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"patient_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"staff_id" uuid,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"sent_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone,
+	CONSTRAINT "messages_patient_id_id_pk" PRIMARY KEY("patient_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"platform" text NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkey_challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"challenge" text NOT NULL,
+	"account_id" uuid,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "passkeys" (
@@ -95,6 +114,7 @@ CREATE TABLE "patients" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"email" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (regexp_replace(normalize(name || ' ' || email, NFD), '[\u0300-\u036f\u0027\u2019]', '', 'g')) STORED,
 	"status" text DEFAULT 'invited' NOT NULL,
 	"disclaimer_accepted_at" timestamp with time zone,
 	"birth_date" date,
@@ -114,6 +134,14 @@ CREATE TABLE "patients" (
 	"unread_by_patient_count" integer DEFAULT 0 NOT NULL,
 	"unread_by_staff_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "patients_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"jpeg_bytes" "bytea" NOT NULL,
+	"is_sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "plan_items" (
@@ -171,9 +199,13 @@ ALTER TABLE "journal_comments" ADD CONSTRAINT "journal_comments_staff_id_staff_m
 ALTER TABLE "journal_comments" ADD CONSTRAINT "journal_comments_entry_fk" FOREIGN KEY ("patient_id","entry_id") REFERENCES "public"."journal_entries"("patient_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_patients_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_updated_by_staff_id_staff_members_id_fk" FOREIGN KEY ("updated_by_staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -186,11 +218,16 @@ CREATE INDEX "journal_entries_patient_id_change_sequence_index" ON "journal_entr
 CREATE INDEX "journal_entries_patient_id_created_at_index" ON "journal_entries" USING btree ("patient_id","created_at");--> statement-breakpoint
 CREATE INDEX "log_entries_patient_id_change_sequence_index" ON "log_entries" USING btree ("patient_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "log_entries_patient_id_local_date_index" ON "log_entries" USING btree ("patient_id","local_date");--> statement-breakpoint
-CREATE INDEX "log_entries_last_authored" ON "log_entries" USING btree ("patient_id","local_date","at") WHERE source <> 'health' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "log_entries_last_authored" ON "log_entries" USING btree ("patient_id","local_date","at","utc_offset_minutes") WHERE source <> 'health' and deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "log_entries_patient_id_type_external_id_index" ON "log_entries" USING btree ("patient_id","type","external_id") WHERE external_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sequence_index" ON "messages" USING btree ("patient_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("patient_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_photo_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_owner_id_index" ON "device_tokens" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "passkeys_account_id_index" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "patients_name_order" ON "patients" USING btree (lower(name) nulls first,"id");--> statement-breakpoint
+CREATE INDEX "photos_unsent_index" ON "photos" USING btree ("created_at") WHERE not "photos"."is_sent";--> statement-breakpoint
 CREATE INDEX "plan_items_plan_id_date_index" ON "plan_items" USING btree ("plan_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "plans_patient_id_version_index" ON "plans" USING btree ("patient_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "plans_one_draft" ON "plans" USING btree ("patient_id") WHERE status = 'draft';--> statement-breakpoint
