@@ -7,7 +7,8 @@ import { Button } from '../../components';
 import { useAnnouncement } from '../../components/use-announcement';
 import { SPACING } from '../../theme';
 import { useChat } from './chat-provider';
-import { DeliveryStatus, MessageBubble } from './message-bubble';
+import { DeliveryStatus } from './delivery-status';
+import { MessageBubble } from './message-bubble';
 
 export function OutgoingMessageItem({ message }: { message: OutgoingMessage }): ReactElement {
   const { t } = useTranslation();

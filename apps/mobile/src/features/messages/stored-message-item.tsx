@@ -7,7 +7,9 @@ import { Text } from '../../components';
 import { formatRelativeDate } from '../../i18n';
 import { useCurrentDate, useTimeZone } from '../../store';
 import { SPACING } from '../../theme';
-import { AVATAR_COLUMN_WIDTH, DeliveryStatus, MessageBubble, StaffRow } from './message-bubble';
+import { DeliveryStatus } from './delivery-status';
+import { MessageBubble } from './message-bubble';
+import { AVATAR_COLUMN_WIDTH, StaffRow } from './staff-row';
 
 function OwnMessage({ row }: { row: MessageRow }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
 import { RADIUS, SPACING, useTheme } from '../../theme';
-import { MessageBubble, StaffRow } from './message-bubble';
+import { MessageBubble } from './message-bubble';
+import { StaffRow } from './staff-row';
 
 const DOT_OPACITIES = [1, 0.7, 0.4];
 

@@ -4,7 +4,8 @@ import { joinDetails } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 
 import { Markdown } from '../../components/markdown';
-import { describeExercise, describeNutrients, formatCount, formatList } from './item-text';
+import { formatCount, formatList } from '../../text-formats';
+import { describeExercise, describeNutrients } from './item-text';
 
 // On paper, a recipe stays in one column if it fits.
 const AVOID_BREAK_STYLE = { breakInside: 'avoid' } as const;

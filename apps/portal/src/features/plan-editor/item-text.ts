@@ -11,18 +11,6 @@ export const NUTRIENT_UNITS: Record<keyof Nutrition, string> = {
   calciumMg: 'mg calcium',
 };
 
-const LIST_FORMAT = new Intl.ListFormat('en-US');
-
-/** "milk, soy, and eggs" */
-export function formatList(values: readonly string[]): string {
-  return LIST_FORMAT.format(values);
-}
-
-/** "1 change" or "1,200 changes". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** "520 kcal · 31 g protein", without the unknown values. */
 export function describeNutrients<Nutrient extends keyof Nutrition>(
   values: Record<NoInfer<Nutrient>, number | null>,

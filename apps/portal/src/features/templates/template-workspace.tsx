@@ -9,10 +9,10 @@ import { Callout } from '../../components/callout';
 import { Card } from '../../components/card';
 import { Pill } from '../../components/pill';
 import { validateWithSchema } from '../../forms/validate-with-schema';
+import { formatCount } from '../../text-formats';
 import { ConflictCallout } from '../plan-editor/conflict-callout';
 import { EditorToolbar } from '../plan-editor/editor-toolbar';
 import { EditorWorkspace } from '../plan-editor/editor-workspace';
-import { formatCount } from '../plan-editor/item-text';
 import { UnsavedChangesGuard } from '../plan-editor/unsaved-changes-guard';
 import type { TemplateDraft } from './use-template-draft';
 

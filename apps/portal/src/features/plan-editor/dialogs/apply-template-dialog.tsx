@@ -7,9 +7,9 @@ import * as z from 'zod';
 import { Callout } from '../../../components/callout';
 import { FormDialog } from '../../../components/form-dialog';
 import { useSchemaForm } from '../../../forms/use-schema-form';
+import { formatCount, formatList } from '../../../text-formats';
 import { completeCopy, createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
-import { formatCount, formatList } from '../item-text';
 import { CopyModeInput, copyModeSchema } from './copy-mode-input';
 import { DAY_PICKER_DIALOG_WIDTH, DayPicker } from './day-picker';
 

@@ -6,9 +6,9 @@ import * as z from 'zod';
 
 import { FormDialog } from '../../../components/form-dialog';
 import { useSchemaForm } from '../../../forms/use-schema-form';
+import { formatCount } from '../../../text-formats';
 import { completeCopy, createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
-import { formatCount } from '../item-text';
 import { DAY_PICKER_DIALOG_WIDTH, DayPicker } from './day-picker';
 
 const schema = z.object({ targetDates: z.array(calendarDateSchema).min(1) });

@@ -4,8 +4,8 @@ import type { CopyMode } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 
+import { formatCount } from '../../../text-formats';
 import { useEditor } from '../editor-context';
-import { formatCount } from '../item-text';
 
 export const copyModeSchema: z.ZodType<CopyMode> = z.enum(['replace', 'add']);
 

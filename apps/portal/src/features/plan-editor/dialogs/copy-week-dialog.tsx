@@ -8,9 +8,9 @@ import { FormDialog } from '../../../components/form-dialog';
 import { createNumberTextSchema } from '../../../forms/number-text';
 import { NumberTextInput } from '../../../forms/number-text-input';
 import { useSchemaForm } from '../../../forms/use-schema-form';
+import { formatCount } from '../../../text-formats';
 import { completeCopy, createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
-import { formatCount } from '../item-text';
 import { CopyModeInput, copyModeSchema } from './copy-mode-input';
 
 const weekCountSchema = createNumberTextSchema(createIntegerSchema({ min: 1, max: 52 }));

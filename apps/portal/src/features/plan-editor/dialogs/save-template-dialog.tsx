@@ -9,9 +9,9 @@ import { overwriteTemplate, saveTemplate } from '../../../api/templates';
 import { FormDialog } from '../../../components/form-dialog';
 import { showToast } from '../../../components/toast';
 import { useSchemaForm } from '../../../forms/use-schema-form';
+import { formatCount } from '../../../text-formats';
 import { createId } from '../editor-actions';
 import { useEditor } from '../editor-context';
-import { formatCount } from '../item-text';
 
 const schema = templateInputSchema.pick({ name: true });
 

@@ -10,11 +10,12 @@ import {
 import type { ReactNode } from 'react';
 import { IoAlertCircle, IoSwapHorizontal, IoWarning } from 'react-icons/io5';
 
+import { formatCount } from '../../../text-formats';
 import { CHANGE_STYLES } from '../change-styles';
 import { Draggable } from '../drag/draggable';
 import { useEditor } from '../editor-context';
 import { IconLabel } from '../icon-label';
-import { describeExercise, describeNutrients, formatCount } from '../item-text';
+import { describeExercise, describeNutrients } from '../item-text';
 import classes from './item-card.module.css';
 import { describeLogStatus } from './log-status';
 

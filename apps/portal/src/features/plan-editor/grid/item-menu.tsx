@@ -10,10 +10,10 @@ import {
 } from 'react-icons/io5';
 
 import { ActionMenu } from '../../../components/action-menu';
+import { formatCount } from '../../../text-formats';
 import { useIsAdmin } from '../../session/use-session';
 import { deleteItems } from '../editor-actions';
 import { useEditor } from '../editor-context';
-import { formatCount } from '../item-text';
 import { ROW_STYLES } from '../row-styles';
 import classes from './item-card.module.css';
 

@@ -12,9 +12,9 @@ import { IoTrashOutline } from 'react-icons/io5';
 
 import { FormDialog } from '../../../components/form-dialog';
 import { useSchemaForm } from '../../../forms/use-schema-form';
+import { formatCount } from '../../../text-formats';
 import { addItem, deleteItems } from '../editor-actions';
 import { useEditor } from '../editor-context';
-import { formatCount } from '../item-text';
 import { ROW_STYLES, SLOT_OPTIONS } from '../row-styles';
 import { AlternativeFields } from './alternative-fields';
 import { ExerciseFields } from './exercise-fields';

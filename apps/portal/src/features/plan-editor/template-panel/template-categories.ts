@@ -5,7 +5,8 @@ import {
 } from '@sorrel/contracts';
 import { DAYS_PER_WEEK, formatDuration } from '@sorrel/domain';
 
-import { describeNutrients, formatCount } from '../item-text';
+import { formatCount } from '../../../text-formats';
+import { describeNutrients } from '../item-text';
 
 const CATEGORY_LABELS: Record<TemplateCategory, string> = {
   meal: 'Meals',

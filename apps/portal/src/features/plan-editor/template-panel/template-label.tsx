@@ -4,9 +4,9 @@ import { matchAllergens } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { IoWarning } from 'react-icons/io5';
 
+import { formatList } from '../../../text-formats';
 import { useEditor } from '../editor-context';
 import { IconLabel } from '../icon-label';
-import { formatList } from '../item-text';
 import { describeTemplate } from './template-categories';
 
 export function TemplateLabel({ template }: { template: TemplateSummary }): ReactNode {

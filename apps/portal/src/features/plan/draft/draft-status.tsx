@@ -8,8 +8,8 @@ import {
 } from 'react-icons/io5';
 
 import { Pill } from '../../../components/pill';
+import { formatCount } from '../../../text-formats';
 import { usePatientFirstName } from '../../patient-detail/use-patient';
-import { formatCount } from '../../plan-editor/item-text';
 import { hasUnsavedEdits, type DraftState } from './draft-state';
 
 function SavePill({ state }: { state: DraftState }): ReactNode {

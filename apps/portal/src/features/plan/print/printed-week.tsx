@@ -10,11 +10,11 @@ import {
 import { useState, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 
+import { formatList } from '../../../text-formats';
 import { usePatient } from '../../patient-detail/use-patient';
 import { useEditor } from '../../plan-editor/editor-context';
 import { listWeekItems } from '../../plan-editor/editor-weeks';
 import { ItemDetails } from '../../plan-editor/item-details';
-import { formatList } from '../../plan-editor/item-text';
 import { useSession } from '../../session/use-session';
 import type { PlanChanges } from '../plan-changes';
 import { PrintedDays } from './printed-days';

@@ -2,7 +2,7 @@ import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { formatNumber, groupBy, joinDetails } from '@sorrel/domain';
 import { memo, useState, type ReactNode } from 'react';
 
-import { formatCount } from '../../plan-editor/item-text';
+import { formatCount } from '../../../text-formats';
 import type { PlanChanges } from '../plan-changes';
 import { DayChanges } from './day-changes';
 import { SettingChanges } from './setting-changes';

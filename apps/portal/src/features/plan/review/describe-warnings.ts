@@ -12,7 +12,8 @@ import {
   type ReviewWarnings,
 } from '@sorrel/domain';
 
-import { formatCount, formatList, NUTRIENT_UNITS } from '../../plan-editor/item-text';
+import { formatCount, formatList } from '../../../text-formats';
+import { NUTRIENT_UNITS } from '../../plan-editor/item-text';
 import { ROW_STYLES } from '../../plan-editor/row-styles';
 
 export interface WarningText {

@@ -12,8 +12,9 @@ import type { ReactNode } from 'react';
 import { IoWarning } from 'react-icons/io5';
 
 import { Pill } from '../../../components/pill';
+import { formatList } from '../../../text-formats';
 import { usePatient } from '../../patient-detail/use-patient';
-import { describeItem, formatList } from '../../plan-editor/item-text';
+import { describeItem } from '../../plan-editor/item-text';
 import { ROW_STYLES } from '../../plan-editor/row-styles';
 import { ChangeRow, type ChangeValue } from './change-group';
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { IoCheckmarkCircle, IoChevronForward, IoWarning } from 'react-icons/io5';
 
 import { Callout } from '../../../components/callout';
+import { formatCount } from '../../../text-formats';
 import { usePatientFirstName } from '../../patient-detail/use-patient';
 import { useEditor } from '../../plan-editor/editor-context';
-import { formatCount } from '../../plan-editor/item-text';
 import { describeWarnings, type WarningText } from './describe-warnings';
 import classes from './review-dialog.module.css';
 
