@@ -166,7 +166,7 @@ test('scrolling up loads earlier messages and keeps the position', async ({
   await openThread(page, patient);
   await expect(page.getByText('Note 80.')).toBeInViewport();
 
-  await getThread(page).press('Home');
+  await getThread(page).evaluate((thread) => thread.scrollBy(0, -thread.scrollHeight));
 
   await expect(page.getByText('Note 1.')).toBeAttached();
   await expect(page.getByText('Note 31.')).toBeInViewport();
