@@ -3,7 +3,14 @@ import which from 'which';
 import { loadEnvironment } from './server/environment';
 import { SetupError } from './server/setup-error';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell comes first, because it runs the portal tests in half the time.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 /** Returns the executable at `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
 export function findChromium(): string {
