@@ -7,7 +7,8 @@ import { findChromium } from './dev/find-chromium';
 export default defineConfig({
   testDir: 'tests/portal',
   forbidOnly: Boolean(process.env.CI),
-  workers: Math.min(availableParallelism(), 4),
+  // Tests spend part of their time waiting, so one extra worker keeps every core in use.
+  workers: Math.min(availableParallelism() + 1, 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

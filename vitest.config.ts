@@ -1,11 +1,9 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     // Each worker runs a server, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    maxWorkers: 4,
     reporters: 'dot',
     projects: [
       {

@@ -3,7 +3,7 @@ import which from 'which';
 import { loadEnvironment } from './server/environment';
 import { SetupError } from './server/setup-error';
 
-// The headless shell comes first, because it runs the portal tests in half the time.
+// The headless shell comes first, because it needs about 40% less CPU time.
 const EXECUTABLE_NAMES = [
   'chromium-headless-shell',
   'chromium',
