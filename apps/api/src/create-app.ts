@@ -9,6 +9,7 @@ import type * as z from 'zod';
 import { AppModule } from './app.module';
 import { CoreModule, type AppDependencies } from './common/core.module';
 import { ErrorFilter } from './common/error.filter';
+import { HttpAdapter } from './common/http-adapter';
 import { createApiMiddleware, createSecurityHeaders } from './common/http-middleware';
 import { createRequestLogger } from './common/request-logger';
 import { createValidationException } from './common/validation';
@@ -18,6 +19,7 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   const { config, logger } = dependencies;
   const app = await NestFactory.create<NestExpressApplication>(
     { module: AppModule, imports: [CoreModule.register(dependencies)] },
+    new HttpAdapter(),
     { bodyParser: false, logger: false, abortOnError: false },
   );
   app.set('trust proxy', config.TRUST_PROXY_HOPS);
