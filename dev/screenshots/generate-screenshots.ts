@@ -63,7 +63,7 @@ async function captureScenarios(entries: ScenarioEntry[], databaseUrl: string): 
 
 /**
  * Usage: `npm run screenshots:generate`, with `-- tablet dark` for the scenarios whose names
- * contain either word, or with `-- readme` to rewrite the pictures in docs/screenshots.
+ * contain either word. A full run, or the shorter `-- readme`, also rewrites docs/screenshots.
  */
 async function generateScreenshots(filters: string[]): Promise<void> {
   const isReadme = filters.includes('readme');
@@ -81,7 +81,7 @@ async function generateScreenshots(filters: string[]): Promise<void> {
   } finally {
     await dropSampleDatabase(databaseUrl);
   }
-  if (isReadme) await saveReadmeImages(OUTPUT_DIRECTORY);
+  if (isReadme || filters.length === 0) await saveReadmeImages(OUTPUT_DIRECTORY);
 }
 
 await generateScreenshots(process.argv.slice(2)).catch(exitWithError);
