@@ -9,8 +9,6 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          isolate: false,
-          unstubEnvs: true,
           include: ['packages/*/src/**/*.test.ts', 'apps/{api,portal}/src/**/*.test.ts'],
         },
       },
