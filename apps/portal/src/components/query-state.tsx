@@ -14,11 +14,17 @@ interface QueryStateProps<Data> {
     isPlaceholderData?: boolean;
     refetch: () => Promise<unknown>;
   };
+  /** 1 when the query's state is the whole page. */
+  headingLevel?: 1 | 2;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's loading, offline and error states. A failed refetch keeps the data mounted. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+export function QueryState<Data>({
+  query,
+  headingLevel,
+  children,
+}: QueryStateProps<Data>): ReactNode {
   const retryButton = (
     <Button variant="default" loading={query.isFetching} onClick={() => void query.refetch()}>
       Retry
@@ -42,7 +48,12 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   }
   if (query.isPaused) {
     return (
-      <EmptyState icon={IoCloudOffline} tone="neutral" title="Waiting for a connection">
+      <EmptyState
+        icon={IoCloudOffline}
+        tone="neutral"
+        title="Waiting for a connection"
+        headingLevel={headingLevel}
+      >
         This will load as soon as you’re back online.
       </EmptyState>
     );
@@ -54,6 +65,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
           icon={IoAlertCircle}
           tone="danger"
           title="This didn’t load"
+          headingLevel={headingLevel}
           action={retryButton}
         >
           {describeError(query.error).message}

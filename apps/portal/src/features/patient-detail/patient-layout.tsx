@@ -21,7 +21,7 @@ function PatientDetail({ patientId }: { patientId: string }): ReactNode {
     );
   }
   return (
-    <QueryState query={patientQuery}>
+    <QueryState query={patientQuery} headingLevel={1}>
       {(patient) => (
         <>
           <PatientHeader patient={patient} />

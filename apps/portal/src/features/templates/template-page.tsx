@@ -17,7 +17,7 @@ function StoredTemplate({ templateId }: { templateId: string }): ReactNode {
     return <NotFoundPage title="Template not found" message="An admin may have deleted it." />;
   }
   return (
-    <QueryState query={templateQuery}>
+    <QueryState query={templateQuery} headingLevel={1}>
       {(template) => <TemplateEditor template={template} />}
     </QueryState>
   );
