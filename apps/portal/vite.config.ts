@@ -13,6 +13,8 @@ export default defineConfig({
             { name: 'react', test: /node_modules[\\/](react|react-dom|react-router)[\\/]/ },
             // The entry's other modules compress better as one chunk than as a dozen.
             { name: 'shell', tags: ['$initial'] },
+            // Each module that several lazy pages share would otherwise cost its own request.
+            { name: 'shared', minShareCount: 4 },
           ],
         },
       },

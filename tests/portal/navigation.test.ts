@@ -31,19 +31,19 @@ for (const path of ['/staff', '/audit']) {
 
 for (const [resourceName, urlPattern] of [
   ['the session', '**/sessions/current'],
-  ["a page's data", '**/v1/patients?*'],
-  ["a page's script", '**/patient-list-page-*.js'],
+  ["a page's data", '**/v1/patients/*'],
+  ["a page's script", '**/patient-layout-*.js'],
 ]) {
   test(`Retry recovers after ${resourceName} fails to load`, async ({ page, patient }) => {
     await page.route(urlPattern, (route) => route.abort());
-    await page.goto('/patients');
+    await page.goto(`/patients/${patient.id}/logs`);
     await expect(page.getByRole('heading', { name: 'didn’t load' })).toBeVisible();
     await expectNoAxeViolations(page);
     await page.unroute(urlPattern);
 
     await page.getByRole('button', { name: 'Retry' }).click();
 
-    await expect(page.getByRole('link', { name: patient.name })).toBeVisible();
+    await expect(page.getByRole('heading', { name: patient.name })).toBeVisible();
   });
 }
 

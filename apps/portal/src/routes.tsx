@@ -1,6 +1,7 @@
 import { Navigate, replace, type RouteObject } from 'react-router';
 
 import { LoadingState } from './components/loading-state';
+import { PatientListPage } from './features/patients/patient-list-page';
 import { restoreSession } from './features/session/session-actions';
 import { SessionGate } from './features/session/session-gate';
 import { AdminGuard } from './layout/admin-guard';
@@ -53,7 +54,6 @@ const adminRoutes: RouteObject[] = [
 ];
 
 const pageRoutes: RouteObject[] = [
-  // Unlike a loader, an element redirects only after sign-in, which keeps the first page small.
   { index: true, element: <Navigate to="/patients" replace /> },
   {
     path: 'account',
@@ -61,12 +61,8 @@ const pageRoutes: RouteObject[] = [
       Component: (await import('./features/account/account-page')).AccountPage,
     }),
   },
-  {
-    path: 'patients',
-    lazy: async () => ({
-      Component: (await import('./features/patients/patient-list-page')).PatientListPage,
-    }),
-  },
+  // Not lazy, because nearly every visit starts here.
+  { path: 'patients', Component: PatientListPage },
   {
     path: 'patients/:patientId',
     lazy: async () => ({

@@ -1,16 +1,14 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { LoadingState } from '../../components/loading-state';
+import { AppLayout } from '../../layout/app-layout';
 import { KeepAlive } from './keep-alive';
 import { useSessionStore } from './session-store';
 import { SignInPage } from './sign-in-page';
 
-// The sign-in page is not lazy, because an idle sign-out must be able to show it while offline.
-const AppLayout = lazy(async () => ({
-  default: (await import('../../layout/app-layout')).AppLayout,
-}));
-
-/** Shows the sign-in page at any URL, so a link leads to its page after signing in. */
+/**
+ * Shows the sign-in page at any URL, so a link leads to its page after signing in.
+ * That page is not lazy, because an idle sign-out must be able to show it while offline.
+ */
 export function SessionGate(): ReactNode {
   const { session, suspensionReason } = useSessionStore();
   const isSignedIn = session !== null && suspensionReason === null;
@@ -19,9 +17,7 @@ export function SessionGate(): ReactNode {
       {!isSignedIn && <SignInPage />}
       {session && (
         <KeepAlive isActive={isSignedIn}>
-          <Suspense fallback={<LoadingState />}>
-            <AppLayout />
-          </Suspense>
+          <AppLayout />
         </KeepAlive>
       )}
     </>
