@@ -12,12 +12,12 @@ export async function addSessionCookie(context, staff) {
 export const test = base.extend({
   staffRole: ['provider', { option: true }],
   isSignedIn: [true, { option: true }],
-  serverEnvironment: [{}, { option: true, scope: 'worker' }],
 
   /** The production build on its own database, shared by the tests of one worker. */
   server: [
-    async ({ serverEnvironment }, use) => {
-      const server = await startTestServer(serverEnvironment);
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use) => {
+      const server = await startTestServer();
       await use(server);
       await server.stop();
     },
