@@ -29,6 +29,13 @@ export async function toggleDevSwitch(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Done', exact: true }).click();
 }
 
+/** Makes the next render that formats a number throw. */
+export function injectRenderError(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format');
+  });
+}
+
 /** The preview derives the app's foreground state from the document's visibility. */
 export function reopenFromBackground(page: Page): Promise<void> {
   return page.evaluate(() => {

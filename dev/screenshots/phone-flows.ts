@@ -1,6 +1,7 @@
 import { PATIENT_ACCOUNTS } from '../seed/content/accounts';
 import {
   closeDetail,
+  injectRenderError,
   openPreview,
   reopenFromBackground,
   scrollToEnd,
@@ -95,6 +96,14 @@ async function captureSettings({ page, clickControl, captureScreen }: Recorder):
   await captureScreen('settings-end', 'Sign out');
   await clickControl('button', 'Sign out');
   await captureScreen('settings-sign-out', 'Sign out?');
+  await clickControl('button', 'Stay signed in');
+}
+
+async function captureRenderError({ page, clickControl, captureScreen }: Recorder): Promise<void> {
+  await clickControl('tab', 'Progress');
+  await injectRenderError(page);
+  await clickControl('radio', 'Calories');
+  await captureScreen('render-error', 'Something went wrong');
 }
 
 async function captureOfflineStates({
@@ -153,6 +162,7 @@ export async function captureFullApp(recorder: Recorder): Promise<void> {
   await clickControl('tab', /^Messages/);
   await captureScreen('messages', 'That helped today');
   await captureSettings(recorder);
+  await captureRenderError(recorder);
 }
 
 /** Onboarding, then the screens of a patient without a plan or records. */

@@ -68,6 +68,21 @@ async function captureHistoryPatient(recorder: Recorder): Promise<void> {
   await recorder.captureScreen('progress-table', 'and target');
 }
 
+async function captureFailureStates({
+  page,
+  clickControl,
+  captureScreen,
+}: Recorder): Promise<void> {
+  await page.context().setOffline(true);
+  await clickControl('link', 'Patients');
+  await captureScreen('patients-offline', 'Waiting for a connection');
+  await page.route('**/v1/**', (route) => route.abort());
+  await page.context().setOffline(false);
+  await captureScreen('patients-error', 'This didn’t load');
+  await page.reload();
+  await captureScreen('error', 'This page didn’t load');
+}
+
 /** Every page and main dialog, with a patient who has a draft and 90 days of records. */
 export async function captureFullPortal(recorder: Recorder): Promise<void> {
   const { page, clickControl, captureScreen } = recorder;
@@ -94,10 +109,11 @@ export async function captureFullPortal(recorder: Recorder): Promise<void> {
   await captureScreen('not-found', 'not found');
 }
 
-/** The tabs of a patient without a plan or records, and a new template. */
+/** The tabs of a patient without a plan or records, a new template, and the failure states. */
 export async function captureEmptyPortal(recorder: Recorder): Promise<void> {
   await recorder.page.goto('/templates/new');
   await submitSignInForm(recorder.page, STAFF_ACCOUNTS.admin.email);
   await recorder.captureScreen('template', 'Copy week');
   await capturePatientTabs(recorder, PATIENT_ACCOUNTS.invited.id);
+  await captureFailureStates(recorder);
 }
