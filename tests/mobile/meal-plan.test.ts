@@ -82,7 +82,7 @@ describe('marking a meal', () => {
     device.network.setFault(null);
     await foregroundApp();
 
-    await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
     await expectServerEntries(patient, [{ values: { kcal: 350 } }]);
     expect(await findCaloriesRing(350)).toBeOnTheScreen();
   });

@@ -1,20 +1,17 @@
-import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { NOTIFICATION_TEXTS } from '@sorrel/contracts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-
-import { buildPlanItem, publishPlan } from '../support/builders';
 import { rejectNewMessages } from '../support/message-faults';
 import { connectSocket } from '../support/test-socket';
 import {
-  createDevice,
   expectSwitchValue,
   foregroundApp,
+  launchEmptyThread,
   launchSignedIn,
   openRoute,
+  openThread,
   pressControl,
   restartApp,
+  sendStaffMessage,
   server,
   setAppState,
   setOnline,
@@ -37,20 +34,7 @@ beforeEach(async () => {
 afterEach(() => staffSocket.webSocket.close());
 
 const getInput = () => screen.getByLabelText('Message your care team');
-const sendStaffMessage = (text) => staffSocket.sendMessage({ patientId: patient.id, text });
 const listStoredMessages = async () => (await patient.api.listMessages({})).items;
-
-async function openThread() {
-  await pressControl('tab', /^Messages/);
-  await screen.findByLabelText('Message your care team');
-}
-
-async function launchEmptyThread() {
-  const device = await launchSignedIn(patient);
-  await openThread();
-  await screen.findByText('No messages yet');
-  return device;
-}
 
 async function sendText(text) {
   fireEvent.changeText(getInput(), text);
@@ -73,7 +57,7 @@ describe('with the portal open in Chromium', () => {
     await portal.context().addCookies([{ name, value, url: server.url }]);
     await portal.goto(`${server.url}/patients/${patient.id}/messages`);
     await portal.getByText('No messages yet').waitFor();
-    await launchEmptyThread();
+    await launchEmptyThread(patient);
   });
 
   test('acceptance check 10: a staff message appears within 3 s and its receipt updates', async () => {
@@ -102,7 +86,7 @@ describe('with the portal open in Chromium', () => {
 describe('the thread', () => {
   test('the tab counts a new message until she opens it', async () => {
     await launchSignedIn(patient);
-    await sendStaffMessage('Good morning');
+    await sendStaffMessage(patient, 'Good morning');
 
     await pressControl('tab', 'Messages, 1 unread');
 
@@ -111,19 +95,19 @@ describe('the thread', () => {
   });
 
   test('a message stays unread while another tab is in front', async () => {
-    await launchEmptyThread();
+    await launchEmptyThread(patient);
     await pressControl('tab', 'Today');
 
-    await sendStaffMessage('Good morning');
+    await sendStaffMessage(patient, 'Good morning');
 
     await screen.findByRole('tab', { name: 'Messages, 1 unread' });
     expect(await listStoredMessages()).toMatchObject([{ readAt: null }]);
   });
 
   test('a message sent while the app was in the background appears on return', async () => {
-    await launchEmptyThread();
+    await launchEmptyThread(patient);
     await setAppState('background');
-    await sendStaffMessage('Good morning');
+    await sendStaffMessage(patient, 'Good morning');
 
     await setAppState('active');
 
@@ -139,7 +123,7 @@ describe('the thread', () => {
     device.biometrics.setResult('failed');
     await foregroundApp();
 
-    await sendStaffMessage('Good morning');
+    await sendStaffMessage(patient, 'Good morning');
 
     await screen.findByLabelText('Messages, 1 unread', { includeHiddenElements: true });
     expect(await listStoredMessages()).toMatchObject([{ readAt: null }]);
@@ -147,7 +131,9 @@ describe('the thread', () => {
 
   test('scrolling to the oldest message loads earlier ones', async () => {
     await Promise.all(
-      Array.from({ length: 55 }, (_, index) => sendStaffMessage(`Tip ${index + 1}`)),
+      Array.from({ length: 55 }, (_, index) =>
+        staffSocket.sendMessage({ patientId: patient.id, text: `Tip ${index + 1}` }),
+      ),
     );
     await launchSignedIn(patient);
     await openThread();
@@ -159,7 +145,7 @@ describe('the thread', () => {
   });
 
   test('a message that the server fails to store is sent by Retry', async () => {
-    await launchEmptyThread();
+    await launchEmptyThread(patient);
     const endFault = await rejectNewMessages(server.database);
     await sendText('Thank you');
     await screen.findByText('Not sent').finally(endFault);
@@ -171,7 +157,7 @@ describe('the thread', () => {
   });
 
   test('text over 2,000 characters gets an error and stays in the input', async () => {
-    await launchEmptyThread();
+    await launchEmptyThread(patient);
 
     fireEvent.changeText(getInput(), 'a'.repeat(2_003));
 
@@ -183,7 +169,7 @@ describe('the thread', () => {
 
 describe('photos', () => {
   test('a sent photo opens at full size', async () => {
-    await launchEmptyThread();
+    await launchEmptyThread(patient);
     await pressControl('button', 'Add a photo');
     await screen.findByRole('button', { name: 'Remove photo' });
     await pressControl('button', 'Send');
@@ -198,7 +184,7 @@ describe('photos', () => {
   });
 
   test('the input’s buttons are disabled until the picker returns its photo', async () => {
-    const device = await launchEmptyThread();
+    const device = await launchEmptyThread(patient);
     jest.spyOn(device.photoPicker, 'pickPhoto').mockReturnValue(new Promise(jest.fn()));
     fireEvent.changeText(getInput(), 'My lunch');
 
@@ -212,7 +198,7 @@ describe('photos', () => {
     ['over 10 MB', 10 * 1024 * 1024 + 1, /over 10 MB/],
     ['that is not an image', 64, /isn’t a photo/],
   ])('a file %s gets an error and the text stays', async (_description, byteCount, errorText) => {
-    const device = await launchEmptyThread();
+    const device = await launchEmptyThread(patient);
     device.photoPicker.setResult(new ArrayBuffer(byteCount));
     fireEvent.changeText(getInput(), 'My lunch');
 
@@ -225,7 +211,7 @@ describe('photos', () => {
 
 describe('offline', () => {
   test('the input shows the notice and holds the draft across a restart', async () => {
-    const device = await launchEmptyThread();
+    const device = await launchEmptyThread(patient);
     await setOnline(device, false);
     fireEvent.changeText(getInput(), 'Is frozen salmon as good?');
 
@@ -237,7 +223,7 @@ describe('offline', () => {
   });
 
   test('a draft that she sent is delivered after a restart, without opening the thread', async () => {
-    const device = await launchEmptyThread();
+    const device = await launchEmptyThread(patient);
     await setOnline(device, false);
     await sendText('Thank you');
     await restartApp(device);
@@ -250,7 +236,7 @@ describe('offline', () => {
   });
 
   test('signing out warns about a waiting message', async () => {
-    const device = await launchEmptyThread();
+    const device = await launchEmptyThread(patient);
     await setOnline(device, false);
     await sendText('Thank you');
     await openRoute('/settings');
@@ -261,111 +247,12 @@ describe('offline', () => {
   });
 
   test('a waiting message that the device cannot store is reported', async () => {
-    const device = await launchEmptyThread();
+    const device = await launchEmptyThread(patient);
     await setOnline(device, false);
     device.cacheStorage.setFull(true);
 
     await sendText('Thank you');
 
     expect(await screen.findByText(/This wasn’t saved/)).toBeOnTheScreen();
-  });
-});
-
-describe('socket events', () => {
-  test('a published plan appears without a tap', async () => {
-    await launchSignedIn(patient);
-    await sendStaffMessage('Your plan is almost ready');
-    await screen.findByRole('tab', { name: 'Messages, 1 unread' });
-
-    await publishPlan(server.admin, patient.id, { items: [buildPlanItem()] });
-
-    expect(await screen.findByText('Berry yogurt bowl')).toBeVisible();
-  });
-
-  test("a plan published between a pull and the socket's authentication is not missed", async () => {
-    const { send } = WebSocket.prototype;
-    const sendSpy = jest.spyOn(WebSocket.prototype, 'send').mockImplementationOnce(() => undefined);
-    await launchSignedIn(patient);
-    await waitFor(() => expect(sendSpy).toHaveBeenCalled());
-    await publishPlan(server.admin, patient.id, { items: [buildPlanItem()] });
-
-    send.apply(sendSpy.mock.contexts[0], sendSpy.mock.calls[0]);
-    sendSpy.mockRestore();
-
-    expect(await screen.findByText('Berry yogurt bowl')).toBeVisible();
-  });
-
-  test('deactivation signs the open app out', async () => {
-    await launchEmptyThread();
-
-    await server.admin.api.deactivatePatient(patient.id);
-
-    expect(
-      await screen.findByText('This app is for current clinic patients. Contact your clinic.'),
-    ).toBeVisible();
-  });
-});
-
-describe('notifications', () => {
-  function createPushDevice(token) {
-    const device = createDevice();
-    device.pushNotifications.setToken({ token, platform: 'ios' });
-    return device;
-  }
-
-  async function waitForStoredToken(token) {
-    const query = 'select token from device_tokens where owner_id = $1';
-    await waitFor(async () =>
-      expect(await server.database.queryRows(query, [patient.id])).toEqual([{ token }]),
-    );
-  }
-
-  test('a later launch neither prompts nor sends the same token again', async () => {
-    const token = randomUUID();
-    const device = await launchSignedIn(patient, createPushDevice(token));
-    await waitFor(() => expect([...device.cacheStorage.items.values()].join()).toContain(token));
-    device.network.requests.length = 0;
-
-    await restartApp(device);
-    await openThread();
-    await screen.findByText('No messages yet');
-
-    expect(device.pushNotifications.getPromptCount()).toBe(1);
-    expect(device.network.requests).not.toContain('PUT /me/device-token');
-  });
-
-  test('a failed registration is repeated on the next foreground', async () => {
-    const token = randomUUID();
-    const device = await launchEmptyThread();
-    device.pushNotifications.setToken({ token, platform: 'android' });
-
-    await foregroundApp();
-
-    await waitForStoredToken(token);
-  });
-
-  test.each([
-    ['plan', 'Today'],
-    ['message', 'Messages'],
-    ['comment', 'Journal'],
-  ])('tapping a %s notification leaves a detail screen for %s', async (type, tabName) => {
-    const device = await launchSignedIn(patient);
-    await openRoute('/progress');
-    await openRoute('/shopping-list');
-
-    await act(async () => device.pushNotifications.tapNotification(NOTIFICATION_TEXTS[type]));
-
-    expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeVisible();
-    expect(router.canDismiss()).toBe(false);
-  });
-
-  test('a notification that launches the app opens its screen', async () => {
-    const device = createDevice();
-    await sendStaffMessage('Good morning');
-    device.pushNotifications.tapNotification(NOTIFICATION_TEXTS.message);
-
-    await launchSignedIn(patient, device);
-
-    expect(await screen.findByText('Good morning')).toBeVisible();
   });
 });

@@ -4,3 +4,4 @@ export * from './launch-app';
 export * from './plans';
 export * from './server';
 export * from './switches';
+export * from './thread';
