@@ -15,7 +15,10 @@ function createProject(platform, { watchPlugins, ...preset }) {
     testEnvironment: '<rootDir>/tests/mobile/support/test-environment.mjs',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/mobile/support/native-mocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/mobile/support/native-mocks.ts',
+      '<rootDir>/tests/mobile/support/render-overhead.ts',
+    ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       // Jest has no working XMLHttpRequest, so requests go through Node's HTTP client.
