@@ -1,5 +1,12 @@
 import { publishPlan, saveDraft } from '../support/builders';
-import { expect, expectNoAxeViolations, getSignInHeading, signInWithCode, test } from './support';
+import {
+  expect,
+  expectNoAxeViolations,
+  expectWarningOnClose,
+  getSignInHeading,
+  signInWithCode,
+  test,
+} from './support';
 import {
   buildLunch,
   editItem,
@@ -114,12 +121,6 @@ test.describe('with an edit made offline', () => {
   });
 
   test('closing the tab warns', async ({ page }) => {
-    const dialogPromise = page.waitForEvent('dialog');
-
-    await page.close({ runBeforeUnload: true });
-
-    const dialog = await dialogPromise;
-    expect(dialog.type()).toBe('beforeunload');
-    await dialog.dismiss();
+    await expectWarningOnClose(page);
   });
 });

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
 
 import { useLiveUpdates } from '../api/use-live-updates';
-import { useUnsentMessageGuard } from '../features/messages/use-unsent-message-guard';
 import { IdleSignOut } from '../features/session/idle-sign-out';
 import { AppHeader } from './app-header';
 import classes from './app-layout.module.css';
 import { OfflineBanner } from './offline-banner';
+import { useUnsentTextGuard } from './use-unsent-text-guard';
 
 /** The frame of every signed-in page. */
 export function AppLayout(): ReactNode {
   const isNavigating = useNavigation().state !== 'idle';
   useLiveUpdates();
-  useUnsentMessageGuard();
+  useUnsentTextGuard();
   return (
     <div className={classes.layout}>
       <a href="#main" className={classes.skipLink}>

@@ -1,19 +1,12 @@
 import { Button, Group, Textarea } from '@mantine/core';
-import {
-  journalCommentInputSchema,
-  type JournalCommentInput,
-  type JournalEntry,
-} from '@sorrel/contracts';
+import { journalCommentInputSchema, type JournalEntry } from '@sorrel/contracts';
 import { useRef, type ReactNode } from 'react';
-import { useBeforeUnload } from 'react-router';
 
 import { useCreateCommentMutation } from '../../api/records';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { usePatient, usePatientFirstName } from '../patient-detail/use-patient';
-
-// Unsent text outlives the form, so that staff can check another tab while writing.
-const unsentComments = new Map<string, JournalCommentInput>();
+import { unsentComments } from './unsent-comments';
 
 export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
   const patient = usePatient();
@@ -38,9 +31,6 @@ export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
   form.watch('body', ({ value }) =>
     unsentComments.set(draftKey, { id: crypto.randomUUID(), body: value }),
   );
-  useBeforeUnload((event) => {
-    if (hasText) event.preventDefault();
-  });
 
   return (
     <Form form={form}>
