@@ -29,33 +29,47 @@ for (const path of ['/staff', '/audit']) {
   });
 }
 
-for (const [resourceName, urlPattern] of [
-  ['the session', '**/sessions/current'],
-  ["a page's data", '**/v1/patients/*'],
-  ["a page's script", '**/patient-layout-*.js'],
+for (const [resourceName, path, urlPattern] of [
+  ['the session', '/patients', '**/sessions/current'],
+  ['the patient list', '/patients', '**/v1/patients?*'],
+  ['a patient', '/patients/:id/logs', '**/v1/patients/*'],
+  ["a page's script", '/patients/:id/logs', '**/patient-layout-*.js'],
 ]) {
   test(`Retry recovers after ${resourceName} fails to load`, async ({ page, patient }) => {
     await page.route(urlPattern, (route) => route.abort());
-    await page.goto(`/patients/${patient.id}/logs`);
+    await page.goto(path.replace(':id', patient.id));
     await expect(page.getByRole('heading', { name: 'didn’t load' })).toBeVisible();
     await expectNoAxeViolations(page);
     await page.unroute(urlPattern);
 
     await page.getByRole('button', { name: 'Retry' }).click();
 
-    await expect(page.getByRole('heading', { name: patient.name })).toBeVisible();
+    await expect(page.getByText(patient.name, { exact: true })).toBeVisible();
   });
 }
 
-test('a list requested offline loads on reconnect', async ({ page, context, patient }) => {
-  await page.goto('/patients');
-  await expect(page.getByRole('link', { name: patient.name })).toBeVisible();
-  await context.setOffline(true);
-  await expect(page.getByText('You’re offline')).toBeVisible();
+test.describe('while offline', () => {
+  test.beforeEach(async ({ page, context, patient }) => {
+    await page.goto('/patients');
+    await expect(page.getByRole('link', { name: patient.name })).toBeVisible();
+    await context.setOffline(true);
+    await expect(page.getByText('You’re offline')).toBeVisible();
+  });
 
-  await page.getByRole('combobox', { name: 'Status' }).selectOption('Inactive');
-  await expect(page.getByText('Waiting for a connection')).toBeVisible();
-  await context.setOffline(false);
+  test('a requested list loads on reconnect', async ({ page, context }) => {
+    await page.getByRole('combobox', { name: 'Status' }).selectOption('Inactive');
+    await expect(page.getByText('Waiting for a connection')).toBeVisible();
 
-  await expect(page.getByText('No matching patients')).toBeVisible();
+    await context.setOffline(false);
+
+    await expect(page.getByText('No matching patients')).toBeVisible();
+  });
+
+  test('a requested page opens on reconnect', async ({ page, context, patient }) => {
+    await page.getByRole('link', { name: patient.name }).click();
+
+    await context.setOffline(false);
+
+    await expect(page.getByRole('heading', { name: patient.name })).toBeVisible();
+  });
 });

@@ -7,49 +7,50 @@ import { SessionGate } from './features/session/session-gate';
 import { AdminGuard } from './layout/admin-guard';
 import { ErrorPage } from './layout/error-page';
 import { NotFoundPage } from './layout/not-found-page';
+import { createLazyRoute } from './lazy-route';
 
 const patientTabRoutes: RouteObject[] = [
   { index: true, loader: () => replace('plan') },
   {
     path: 'plan',
-    lazy: async () => ({ Component: (await import('./features/plan/plan-tab')).PlanTab }),
+    lazy: createLazyRoute(async () => (await import('./features/plan/plan-tab')).PlanTab),
   },
   {
     path: 'progress',
-    lazy: async () => ({
-      Component: (await import('./features/progress/progress-tab')).ProgressTab,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/progress/progress-tab')).ProgressTab,
+    ),
   },
   {
     path: 'logs',
-    lazy: async () => ({ Component: (await import('./features/logs/logs-tab')).LogsTab }),
+    lazy: createLazyRoute(async () => (await import('./features/logs/logs-tab')).LogsTab),
   },
   {
     path: 'journal',
-    lazy: async () => ({ Component: (await import('./features/journal/journal-tab')).JournalTab }),
+    lazy: createLazyRoute(async () => (await import('./features/journal/journal-tab')).JournalTab),
   },
   {
     path: 'messages',
-    lazy: async () => ({
-      Component: (await import('./features/messages/messages-tab')).MessagesTab,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/messages/messages-tab')).MessagesTab,
+    ),
   },
 ];
 
 const adminRoutes: RouteObject[] = [
   {
     path: 'templates/new',
-    lazy: async () => ({
-      Component: (await import('./features/templates/template-editor')).TemplateEditor,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/templates/template-editor')).TemplateEditor,
+    ),
   },
   {
     path: 'staff',
-    lazy: async () => ({ Component: (await import('./features/staff/staff-page')).StaffPage }),
+    lazy: createLazyRoute(async () => (await import('./features/staff/staff-page')).StaffPage),
   },
   {
     path: 'audit',
-    lazy: async () => ({ Component: (await import('./features/audit/audit-page')).AuditPage }),
+    lazy: createLazyRoute(async () => (await import('./features/audit/audit-page')).AuditPage),
   },
 ];
 
@@ -57,30 +58,30 @@ const pageRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/patients" replace /> },
   {
     path: 'account',
-    lazy: async () => ({
-      Component: (await import('./features/account/account-page')).AccountPage,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/account/account-page')).AccountPage,
+    ),
   },
   // Not lazy, because nearly every visit starts here.
   { path: 'patients', Component: PatientListPage },
   {
     path: 'patients/:patientId',
-    lazy: async () => ({
-      Component: (await import('./features/patient-detail/patient-layout')).PatientLayout,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/patient-detail/patient-layout')).PatientLayout,
+    ),
     children: patientTabRoutes,
   },
   {
     path: 'templates',
-    lazy: async () => ({
-      Component: (await import('./features/templates/template-list-page')).TemplateListPage,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/templates/template-list-page')).TemplateListPage,
+    ),
   },
   {
     path: 'templates/:templateId',
-    lazy: async () => ({
-      Component: (await import('./features/templates/template-page')).TemplatePage,
-    }),
+    lazy: createLazyRoute(
+      async () => (await import('./features/templates/template-page')).TemplatePage,
+    ),
   },
   { Component: AdminGuard, children: adminRoutes },
   { path: '*', Component: NotFoundPage },
