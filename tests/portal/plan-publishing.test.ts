@@ -156,6 +156,7 @@ test.describe('the review', () => {
     await expect(getRows('Daily targets')).toHaveText([/Calories.*1,800 kcal.*1,600 kcal/]);
     await expect(getRows('Monday')).toHaveText([/Changed.*Lentil soup.*Bean soup/, /Added.*Pear/]);
     await expect(getRows('Tuesday')).toHaveText([/Removed.*Lentil soup/]);
+    await expect(review).toContainText(/4 changes.*1 added.*2 changed.*1 removed/);
     await expectNoAxeViolations(page);
   });
 

@@ -22,10 +22,14 @@ export const ChangeList = memo(function ChangeList({
     ...new Set([...itemChanges.map(({ item }) => item.date), ...reorderedDates]),
   ].sort();
   const changesByType = groupBy(itemChanges, (change) => change.type);
-  const typeCounts = (['added', 'changed', 'removed'] as const).map((type) => {
-    const count = changesByType.get(type)?.length ?? 0;
-    return count > 0 && `${formatNumber(count)} ${type}`;
-  });
+  const addedCount = changesByType.get('added')?.length ?? 0;
+  const removedCount = changesByType.get('removed')?.length ?? 0;
+  const typeCounts = Object.entries({
+    added: addedCount,
+    // Includes targets, the start date and reordered days.
+    changed: changeCount - addedCount - removedCount,
+    removed: removedCount,
+  }).map(([type, count]) => count > 0 && `${formatNumber(count)} ${type}`);
 
   return (
     <Stack gap="sm">
