@@ -1,5 +1,5 @@
 import { LIMITS, type FieldErrors, type UnitSystem } from '@sorrel/contracts';
-import { formatNumber, parseDecimalInput, parseIntegerInput } from '@sorrel/domain';
+import { formatNumber } from '@sorrel/domain';
 
 import { describeTextError, i18n } from '../../i18n';
 import type { LogFormType, LogFormValues } from './log-form-values';
@@ -10,6 +10,7 @@ import {
   parseField,
   type NumberFieldName,
 } from './number-field-rules';
+import { parseSleepMinutes } from './sleep-duration';
 
 /** The form fields that can show an error. */
 type ErrorFieldName =
@@ -55,11 +56,9 @@ function describeNumberError(
   });
 }
 
-function describeSleepError({ sleepHours, sleepMinutes }: LogFormValues): string {
-  const isUnreadable = [parseDecimalInput(sleepHours), parseIntegerInput(sleepMinutes)].includes(
-    NaN,
-  );
-  return i18n.t(isUnreadable ? 'logForm.errors.integerFormat' : 'logForm.errors.sleepRange');
+function describeSleepError(form: LogFormValues): string {
+  const isUnreadable = Number.isNaN(parseSleepMinutes(form));
+  return i18n.t(isUnreadable ? 'logForm.errors.sleepFormat' : 'logForm.errors.sleepRange');
 }
 
 /** Translates an entry's `fieldErrors` to messages for the form's fields, in her units. */

@@ -116,9 +116,20 @@ test('rejects a time more than 5 minutes in the future', () => {
 test.each([
   ['7', '30'],
   ['7,5', ''],
+  ['7.50', '0'],
   ['', '450'],
 ])('reads %j hours and %j minutes as 450 minutes', (sleepHours, sleepMinutes) => {
   expect(parseNewEntry('sleep', { sleepHours, sleepMinutes }).entry.values.minutes).toBe(450);
+});
+
+test.each([
+  ['7.30', ''],
+  ['7:30', ''],
+  ['7,5', '30'],
+])('asks for separate hours and minutes instead of %j and %j', (sleepHours, sleepMinutes) => {
+  expect(parseNewEntry('sleep', { sleepHours, sleepMinutes }).errors).toEqual({
+    sleepHours: 'Enter whole hours and minutes separately, like 7 and 30.',
+  });
 });
 
 test.each(['70,5', '70.5'])('reads a weight of %j as 70.5 kg', (weight) => {

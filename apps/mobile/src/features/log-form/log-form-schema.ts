@@ -1,26 +1,17 @@
 import { getFieldErrors, logEntrySchema, type LogEntry, type UnitSystem } from '@sorrel/contracts';
-import {
-  isFutureTime,
-  MINUTES_PER_HOUR,
-  parseDecimalInput,
-  parseIntegerInput,
-} from '@sorrel/domain';
+import { isFutureTime, parseIntegerInput } from '@sorrel/domain';
 import * as z from 'zod';
 
 import { describeFieldErrors } from './log-form-errors';
 import { getEntryFormValues, type EditableLogEntry, type LogFormValues } from './log-form-values';
 import { parseField, type NumberFieldName } from './number-field-rules';
+import { parseSleepMinutes } from './sleep-duration';
 
 interface LogFormContext {
   unitSystem: UnitSystem;
   getNow: () => Date;
   /** The entry being edited. */
   entry?: EditableLogEntry;
-}
-
-function parseSleepMinutes({ sleepHours, sleepMinutes }: LogFormValues): number {
-  const hours = parseDecimalInput(sleepHours) ?? 0;
-  return Math.round(hours * MINUTES_PER_HOUR) + (parseIntegerInput(sleepMinutes) ?? 0);
 }
 
 /** The entry's `values` in metric units, not yet validated. */

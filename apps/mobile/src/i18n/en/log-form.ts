@@ -55,6 +55,7 @@ export const logForm = {
   },
   errors: {
     sleepRange: 'Enter between 1 minute and 24 hours.',
+    sleepFormat: 'Enter whole hours and minutes separately, like 7 and 30.',
     integerFormat: 'Enter a whole number, using digits only.',
     decimalFormat: 'Enter a number, like 70 or 70.5.',
     nameRequired: 'Enter a name.',
