@@ -232,11 +232,13 @@ describe('plan updates', () => {
   test('names the details that changed in a meal', async () => {
     const meal = buildPlanItem();
     const { patient } = await launchWithPlan([meal]);
-    await republishPlan(patient, { items: [{ ...meal, portion: '1 cup', allergens: ['milk'] }] });
+    await republishPlan(patient, {
+      items: [{ ...meal, bodyMd: 'Stir.', portion: '1 cup', allergens: ['milk'] }],
+    });
 
     await pressControl('button', /Your plan was updated/);
 
-    expect(await screen.findByText('Changed: portion size, allergens')).toBeOnTheScreen();
+    expect(await screen.findByText('Changed: recipe, portion size, allergens')).toBeOnTheScreen();
   });
 
   test('lists a changed target with both values', async () => {

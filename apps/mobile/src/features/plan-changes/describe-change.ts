@@ -21,7 +21,8 @@ export function describeChange(change: PlanItemChange): string {
   if (previousValue !== value)
     lines.push(i18n.t('planChanges.changedValue', { value, previousValue }));
   const details = listChangedDetails(previousItem, item)
-    .map((field) => i18n.t(`planChanges.detailNames.${field}`))
+    .map((field) => (field === 'bodyMd' && item.kind === 'meal' ? 'recipe' : field))
+    .map((key) => i18n.t(`planChanges.detailNames.${key}`))
     .join(', ');
   if (details) lines.push(i18n.t('planChanges.changedDetails', { details }));
   return lines.join('\n');

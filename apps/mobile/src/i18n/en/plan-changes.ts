@@ -14,6 +14,7 @@ export const planChanges = {
   detailNames: {
     slot: 'time of day',
     bodyMd: 'instructions',
+    recipe: 'recipe',
     portion: 'portion size',
     recipeServingCount: 'number of portions',
     carbsG: 'carbs',
