@@ -27,13 +27,13 @@ export function ShoppingListScreen(): ReactElement {
   const currentDate = useCurrentDate();
   const initialDate = calendarDateSchema.safeParse(useLocalSearchParams().date).data ?? currentDate;
   const [weekStart, setWeekStart] = useState(getWeekStart(initialDate));
-  const { checkedKeys, toggleLine } = useCheckedLines(weekStart);
+  const { checkedLinesByKey, toggleLine } = useCheckedLines(weekStart);
 
   const { lines, mealCount, titlesWithoutIngredients } = useMemo(() => {
     const week = getWeekRange(weekStart);
     return buildShoppingList(planItems.filter((item) => isDateInRange(item.date, week)));
   }, [planItems, weekStart]);
-  const remainingLines = lines.filter((line) => !checkedKeys.has(line.key));
+  const remainingLines = lines.filter((line) => !checkedLinesByKey.has(line.key));
   const progress = t('shopping.progress', {
     checkedCount: lines.length - remainingLines.length,
     lineCount: lines.length,
@@ -63,10 +63,10 @@ export function ShoppingListScreen(): ReactElement {
         renderItem={({ item: line, index }) => (
           <ShoppingRow
             line={line}
-            isChecked={checkedKeys.has(line.key)}
+            checkedLine={checkedLinesByKey.get(line.key)}
             isFirst={index === 0}
             isLast={index === lines.length - 1}
-            onToggle={() => toggleLine(line.key)}
+            onToggle={() => toggleLine(line)}
           />
         )}
         ListEmptyComponent={

@@ -1,13 +1,15 @@
 import type { ShoppingLine } from '@sorrel/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider, Icon, Text, Touchable } from '../../components';
 import { RADIUS, SPACING, useTheme } from '../../theme';
+import type { CheckedLine } from './checked-lines';
 
 interface ShoppingRowProps {
   line: ShoppingLine;
-  isChecked: boolean;
+  checkedLine: CheckedLine | undefined;
   isFirst: boolean;
   isLast: boolean;
   onToggle: () => void;
@@ -16,12 +18,19 @@ interface ShoppingRowProps {
 /** The list is virtualized, so each row draws its own part of the card. */
 export function ShoppingRow({
   line,
-  isChecked,
+  checkedLine,
   isFirst,
   isLast,
   onToggle,
 }: ShoppingRowProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const isChecked = checkedLine !== undefined;
+  const isQuantityChanged =
+    checkedLine?.quantity !== undefined && checkedLine.quantity !== line.quantity;
+  const changeNotice = isQuantityChanged
+    ? t('shopping.previousQuantity', { quantity: checkedLine.quantity ?? t('shopping.oneBatch') })
+    : null;
   const boxColors = isChecked
     ? { backgroundColor: colors.food, borderColor: colors.food }
     : { borderColor: colors.border };
@@ -38,19 +47,26 @@ export function ShoppingRow({
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
-        aria-label={line.quantity ? `${line.name}, ${line.quantity}` : line.name}
+        aria-label={[line.name, line.quantity, changeNotice].filter(Boolean).join(', ')}
         onPress={onToggle}
         style={styles.row}
       >
         <View style={[styles.box, boxColors]}>
           {isChecked && <Icon name="checkmark" size={20} color="surface" />}
         </View>
-        <Text
-          color={isChecked ? 'textSecondary' : 'textPrimary'}
-          style={[styles.name, isChecked && styles.checkedName]}
-        >
-          {line.name}
-        </Text>
+        <View style={styles.labels}>
+          <Text
+            color={isChecked ? 'textSecondary' : 'textPrimary'}
+            style={[styles.name, isChecked && styles.checkedName]}
+          >
+            {line.name}
+          </Text>
+          {changeNotice ? (
+            <Text variant="label" color="warning">
+              {changeNotice}
+            </Text>
+          ) : null}
+        </View>
         {line.quantity ? (
           <Text color="textSecondary" align="right" style={styles.quantity}>
             {line.quantity}
@@ -78,8 +94,9 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: 9,
   },
+  labels: { flex: 1 },
   // With proportional digits, "1 15 oz can" reads as "115 oz can".
-  name: { flex: 1, fontVariant: ['tabular-nums'] },
+  name: { fontVariant: ['tabular-nums'] },
   checkedName: { textDecorationLine: 'line-through' },
   quantity: { maxWidth: '40%' },
 });

@@ -1,42 +1,40 @@
 import type { CalendarDate } from '@sorrel/contracts';
-import { getHistoryStart, getWeekStart, toggleElement } from '@sorrel/domain';
+import { getHistoryStart, getWeekStart, type ShoppingLine } from '@sorrel/domain';
 import { selectionAsync } from 'expo-haptics';
-import * as z from 'zod';
 
 import { useCurrentDate, usePersistedValue } from '../../store';
 import { ignoreError } from '../../sync/ignore-error';
 import { useRecordWrite } from '../sync-status/use-record-write';
-
-const CHECKED_KEYS_BY_WEEK = {
-  name: 'shopping-checked-keys',
-  schema: z.record(z.string(), z.array(z.string())),
-  defaultValue: {},
-};
+import { CHECKED_LINES_BY_WEEK, type CheckedLine } from './checked-lines';
 
 interface CheckedLines {
-  checkedKeys: ReadonlySet<string>;
-  toggleLine: (lineKey: string) => void;
+  checkedLinesByKey: ReadonlyMap<string, CheckedLine>;
+  toggleLine: (line: ShoppingLine) => void;
 }
 
 export function useCheckedLines(weekStart: CalendarDate): CheckedLines {
   const awaitWrite = useRecordWrite();
   const firstWeekStart = getWeekStart(getHistoryStart(useCurrentDate()));
-  const [keysByWeek, setKeysByWeek] = usePersistedValue(CHECKED_KEYS_BY_WEEK);
+  const [linesByWeek, setLinesByWeek] = usePersistedValue(CHECKED_LINES_BY_WEEK);
 
-  function toggleLine(lineKey: string): void {
+  function toggleLine({ key, quantity }: ShoppingLine): void {
     void ignoreError(selectionAsync());
-    const write = setKeysByWeek((storedKeysByWeek) => {
-      const keys = storedKeysByWeek[weekStart] ?? [];
-      const retainedWeeks = Object.entries(storedKeysByWeek).filter(
+    const write = setLinesByWeek((storedLinesByWeek) => {
+      const lines = storedLinesByWeek[weekStart] ?? [];
+      const isChecked = lines.some((line) => line.key === key);
+      const retainedWeeks = Object.entries(storedLinesByWeek).filter(
         ([week]) => week >= firstWeekStart,
       );
       return {
         ...Object.fromEntries(retainedWeeks),
-        [weekStart]: toggleElement(keys, lineKey),
+        [weekStart]: isChecked
+          ? lines.filter((line) => line.key !== key)
+          : [...lines, { key, quantity }],
       };
     });
     void awaitWrite(write);
   }
 
-  return { checkedKeys: new Set(keysByWeek[weekStart]), toggleLine };
+  const checkedLinesByKey = new Map(linesByWeek[weekStart]?.map((line) => [line.key, line]));
+  return { checkedLinesByKey, toggleLine };
 }

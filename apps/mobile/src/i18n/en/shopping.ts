@@ -8,6 +8,8 @@ export const shopping = {
   showPreviousWeek: 'Previous week',
   showNextWeek: 'Next week',
   ingredients: 'Ingredients',
+  previousQuantity: 'Was {{quantity}} when you checked it',
+  oneBatch: '× 1',
   progress: '{{checkedCount}} of {{lineCount}} picked up',
   share: 'Share what’s left to buy',
   shareHeading: 'Shopping list, {{range}}',
