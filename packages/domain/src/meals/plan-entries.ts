@@ -8,7 +8,7 @@ import type {
 } from '@sorrel/contracts';
 
 import { getEntryTime, getInstantInTimeZone, type ClockTime } from '../dates';
-import { roundNumber } from '../tracking';
+import { findRecipe, scaleNutrition } from './meal-portions';
 
 /** The time at which an item is logged when she marks it on a later day. */
 const SLOT_TIMES: Record<Slot, ClockTime> = {
@@ -69,25 +69,17 @@ function createEntryFields(
 /** The "Mark eaten" entry. It is a snapshot, so later plan versions do not change it. */
 export function createMealEntry(meal: PlanItem, options: MealEntryOptions): LogEntryOfType<'food'> {
   const { portionFactor = 1, alternativeId = null } = options;
-  const recipe = alternativeId ? meal.alternatives.find(({ id }) => id === alternativeId) : meal;
-  if (recipe?.kcal == null) {
+  const recipe = findRecipe(meal, alternativeId);
+  if (!recipe) {
     throw new RangeError(`Meal ${meal.id} has no kcal for alternativeId ${String(alternativeId)}`);
   }
-  const scaleNutrient = (value: number | null): number | null =>
-    value === null ? null : roundNumber(value * portionFactor, 1);
-
   return {
     ...createEntryFields(meal, options),
     type: 'food',
     values: {
       name: recipe.title,
       slot: meal.slot,
-      kcal: Math.round(recipe.kcal * portionFactor),
-      proteinG: scaleNutrient(recipe.proteinG),
-      carbsG: scaleNutrient(recipe.carbsG),
-      fatG: scaleNutrient(recipe.fatG),
-      fiberG: scaleNutrient(recipe.fiberG),
-      calciumMg: scaleNutrient(recipe.calciumMg),
+      ...scaleNutrition(recipe, portionFactor),
       portionFactor,
       alternativeId,
     },

@@ -1,4 +1,5 @@
 import type { LogEntryOfType, PlanItem } from '@sorrel/contracts';
+import { changeMealPortion } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,19 +12,32 @@ interface MealActionsProps {
   /** The displayed alternative. Undefined while the planned recipe is displayed. */
   alternative: PlanItem['alternatives'][number] | undefined;
   entry: LogEntryOfType<'food'> | undefined;
+  /** Whether she selected a recipe other than the one in `entry`. */
+  isOtherRecipeSelected: boolean;
 }
 
-export function MealActions({ meal, alternative, entry }: MealActionsProps): ReactElement {
+export function MealActions({
+  meal,
+  alternative,
+  entry,
+  isOtherRecipeSelected,
+}: MealActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { markItem, unmarkItem } = usePlanActions();
+  const { markItem, unmarkItem, saveEntry } = usePlanActions();
   const [selectedFactor, setSelectedFactor] = useState<number | null>(null);
 
   const eatenFactor = entry ? (entry.values.portionFactor ?? 1) : 0;
   const isEaten = eatenFactor > 0;
   const portionFactor = selectedFactor ?? (isEaten ? eatenFactor : 1);
-  const isSelectionLogged =
-    portionFactor === eatenFactor && entry?.values.name === (alternative ?? meal).title;
+  const isSelectionLogged = portionFactor === eatenFactor && !isOtherRecipeSelected;
   const eatenLabel = t(isSelectionLogged ? 'plan.meal.status.eaten' : 'plan.meal.update');
+
+  function saveSelection(): Promise<boolean> {
+    if (entry && isEaten && !isOtherRecipeSelected) {
+      return saveEntry(changeMealPortion(entry, meal, portionFactor));
+    }
+    return markItem(meal, { portionFactor, alternativeId: alternative?.id, existingEntry: entry });
+  }
 
   return (
     <>
@@ -40,12 +54,7 @@ export function MealActions({ meal, alternative, entry }: MealActionsProps): Rea
         primary={{
           label: isEaten ? eatenLabel : t('plan.meal.markEaten'),
           isDisabled: isSelectionLogged,
-          onPress: () =>
-            void markItem(meal, {
-              portionFactor,
-              alternativeId: alternative?.id,
-              existingEntry: entry,
-            }),
+          onPress: () => void saveSelection(),
         }}
       />
     </>

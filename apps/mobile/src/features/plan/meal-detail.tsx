@@ -20,7 +20,8 @@ interface MealDetailProps {
 export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
   const { t } = useTranslation();
   const [selectedRecipeId, setSelectedRecipeId] = useState<string | null>(null);
-  const recipeId = selectedRecipeId ?? entry?.values.alternativeId;
+  const loggedRecipeId = entry?.values.alternativeId ?? meal.id;
+  const recipeId = selectedRecipeId ?? loggedRecipeId;
   const alternative = meal.alternatives.find(({ id }) => id === recipeId);
   const recipe = alternative ?? meal;
   const otherRecipes = [meal, ...meal.alternatives].filter((other) => other !== recipe);
@@ -30,7 +31,14 @@ export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
     <PlanItemScaffold
       item={meal}
       contentKey={recipe.id}
-      actions={<MealActions meal={meal} alternative={alternative} entry={entry} />}
+      actions={
+        <MealActions
+          meal={meal}
+          alternative={alternative}
+          entry={entry}
+          isOtherRecipeSelected={recipeId !== loggedRecipeId}
+        />
+      }
     >
       <DetailSection>
         <PlanItemHeading

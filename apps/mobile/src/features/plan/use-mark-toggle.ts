@@ -13,7 +13,7 @@ interface MarkTarget {
 /** Returns the handler of a card's circle, which marks or unmarks the item and offers Undo. */
 export function useMarkToggle({ item, entry }: MarkTarget): () => void {
   const { t } = useTranslation();
-  const { markItem, unmarkItem, restoreEntry } = usePlanActions();
+  const { markItem, unmarkItem, saveEntry } = usePlanActions();
   const showToast = useToast();
 
   function showUndoToast(message: string, undo: () => Promise<boolean>): void {
@@ -22,11 +22,11 @@ export function useMarkToggle({ item, entry }: MarkTarget): () => void {
 
   async function toggleMark(): Promise<void> {
     if (entry) {
-      if (await unmarkItem(entry.id)) showUndoToast(t('plan.unmarked'), () => restoreEntry(entry));
+      if (await unmarkItem(entry.id)) showUndoToast(t('plan.unmarked'), () => saveEntry(entry));
     } else if (item && (await markItem(item))) {
       const messageKey =
         item.kind === 'meal' ? 'plan.meal.markedEaten' : 'plan.exercise.markedDone';
-      showUndoToast(t(messageKey), () => unmarkItem(item.id));
+      showUndoToast(t(messageKey, { title: item.title }), () => unmarkItem(item.id));
     }
   }
 

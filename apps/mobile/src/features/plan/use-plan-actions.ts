@@ -17,7 +17,7 @@ interface MarkOptions {
 interface PlanActions {
   markItem: (item: PlanItem, options?: MarkOptions) => Promise<boolean>;
   unmarkItem: (itemId: string) => Promise<boolean>;
-  restoreEntry: (entry: LogEntry) => Promise<boolean>;
+  saveEntry: (entry: LogEntry) => Promise<boolean>;
 }
 
 export function usePlanActions(): PlanActions {
@@ -38,6 +38,6 @@ export function usePlanActions(): PlanActions {
       return isStored;
     },
     unmarkItem: (itemId) => awaitWrite(deleteLogEntry(itemId)),
-    restoreEntry: (entry) => awaitWrite(saveLogEntry(entry)),
+    saveEntry: (entry) => awaitWrite(saveLogEntry(entry)),
   };
 }
