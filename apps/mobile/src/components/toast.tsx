@@ -45,7 +45,13 @@ export function Toast({
         ]}
       >
         {isError && <Icon name="alert-circle" color="surface" />}
-        <Text role="alert" variant="label" color="surface" style={styles.message}>
+        <Text
+          role="alert"
+          variant="label"
+          color="surface"
+          numberOfLines={action ? 2 : undefined}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (
