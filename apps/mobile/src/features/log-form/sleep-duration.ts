@@ -2,8 +2,8 @@ import { MINUTES_PER_HOUR, parseDecimalInput, parseIntegerInput } from '@sorrel/
 
 import type { LogFormValues } from './log-form-values';
 
-// "7.30" may mean 7 h 30 m or 7.3 h. The fractions .00, .25 and .50 are read as decimals.
-const AMBIGUOUS_HOURS_PATTERN = /[.,](?!00|25|50)[0-5]\d$/;
+// "7.30" may mean 7 h 30 m or 7.3 h.
+const AMBIGUOUS_HOURS_PATTERN = /[.,](?!00)[0-5]\d$/;
 
 /** Returns NaN for text that is unreadable or ambiguous. */
 export function parseSleepMinutes({ sleepHours, sleepMinutes }: LogFormValues): number {
