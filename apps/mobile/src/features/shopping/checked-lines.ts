@@ -1,4 +1,7 @@
+import type { ShoppingLine } from '@sorrel/domain';
 import * as z from 'zod';
+
+import { i18n } from '../../i18n';
 
 /** `quantity` is the line's quantity when she checked it, or undefined when that is unknown. */
 const checkedLineSchema = z.object({ key: z.string(), quantity: z.string().nullish() });
@@ -13,3 +16,30 @@ export const CHECKED_LINES_BY_WEEK = {
   schema: z.record(z.string(), z.array(z.union([checkedLineSchema, bareKeySchema]))),
   defaultValue: {},
 };
+
+/** Returns the quantity that she checked, or null unless a later version has changed it. */
+export function getPreviousQuantity(
+  line: ShoppingLine,
+  checkedLine: CheckedLine | undefined,
+): string | null {
+  if (checkedLine?.quantity === undefined || checkedLine.quantity === line.quantity) return null;
+  return checkedLine.quantity ?? i18n.t('shopping.oneBatch');
+}
+
+/** A checked line whose quantity changed is included, because she may need more. */
+export function listLinesToBuy(
+  lines: readonly ShoppingLine[],
+  checkedLinesByKey: ReadonlyMap<string, CheckedLine>,
+): ShoppingLine[] {
+  return lines.flatMap((line) => {
+    const checkedLine = checkedLinesByKey.get(line.key);
+    if (!checkedLine) return [line];
+    const previousQuantity = getPreviousQuantity(line, checkedLine);
+    if (!previousQuantity) return [];
+    const quantity = i18n.t('shopping.changedQuantity', {
+      quantity: line.quantity ?? i18n.t('shopping.oneBatch'),
+      previousQuantity,
+    });
+    return [{ ...line, quantity }];
+  });
+}

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { useCurrentDate, usePlanItems } from '../../store';
 import { SPACING } from '../../theme';
+import { listLinesToBuy } from './checked-lines';
 import { ShareListButton } from './share-list-button';
 import { ShoppingRow } from './shopping-row';
 import { useCheckedLines } from './use-checked-lines';
@@ -33,16 +34,16 @@ export function ShoppingListScreen(): ReactElement {
     const week = getWeekRange(weekStart);
     return buildShoppingList(planItems.filter((item) => isDateInRange(item.date, week)));
   }, [planItems, weekStart]);
-  const remainingLines = lines.filter((line) => !checkedLinesByKey.has(line.key));
+  const linesToBuy = listLinesToBuy(lines, checkedLinesByKey);
   const progress = t('shopping.progress', {
-    checkedCount: lines.length - remainingLines.length,
+    checkedCount: lines.filter((line) => checkedLinesByKey.has(line.key)).length,
     lineCount: lines.length,
   });
 
   return (
     <DetailScreen
       isScrollable={false}
-      headerAction={<ShareListButton week={getWeekRange(weekStart)} lines={remainingLines} />}
+      headerAction={<ShareListButton week={getWeekRange(weekStart)} lines={linesToBuy} />}
     >
       <FlatList
         data={lines}

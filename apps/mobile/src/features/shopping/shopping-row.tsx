@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider, Icon, Text, Touchable } from '../../components';
 import { RADIUS, SPACING, useTheme } from '../../theme';
-import type { CheckedLine } from './checked-lines';
+import { getPreviousQuantity, type CheckedLine } from './checked-lines';
 
 interface ShoppingRowProps {
   line: ShoppingLine;
@@ -26,11 +26,9 @@ export function ShoppingRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isChecked = checkedLine !== undefined;
-  const isQuantityChanged =
-    checkedLine?.quantity !== undefined && checkedLine.quantity !== line.quantity;
-  const changeNotice = isQuantityChanged
-    ? t('shopping.previousQuantity', { quantity: checkedLine.quantity ?? t('shopping.oneBatch') })
-    : null;
+  const previousQuantity = getPreviousQuantity(line, checkedLine);
+  const changeNotice =
+    previousQuantity && t('shopping.previousQuantity', { quantity: previousQuantity });
   const boxColors = isChecked
     ? { backgroundColor: colors.food, borderColor: colors.food }
     : { borderColor: colors.border };

@@ -9,6 +9,7 @@ export const shopping = {
   showNextWeek: 'Next week',
   ingredients: 'Ingredients',
   previousQuantity: 'Was {{quantity}} when you checked it',
+  changedQuantity: '{{quantity}} in all ({{previousQuantity}} already picked up)',
   oneBatch: '× 1',
   progress: '{{checkedCount}} of {{lineCount}} picked up',
   share: 'Share what’s left to buy',
