@@ -108,17 +108,6 @@ describe('marking a meal', () => {
     await expectServerEntries(patient, [{ values: { kcal: 525 } }]);
   });
 
-  test('changing the portion after a republish keeps the dish that she ate', async () => {
-    const { patient, meal } = await openMeal();
-    await pressControl('button', 'Mark eaten');
-    await republishPlan(patient, { items: [{ ...meal, title: 'Frittata', kcal: 500 }] });
-
-    await pressControl('radio', '½ portion');
-    await pressControl('button', 'Update');
-
-    await expectServerEntries(patient, [{ values: { name: 'Oatmeal', kcal: 175 } }]);
-  });
-
   test('selecting an alternative of an eaten meal replaces the dish', async () => {
     const { patient } = await openMeal({
       alternatives: [{ id: randomUUID(), title: 'Frittata', kcal: 410 }],
@@ -139,7 +128,7 @@ describe('marking a meal', () => {
     await pressControl('checkbox', /Mark eaten/);
     await findCaloriesRing(0);
 
-    await pressControl('button', 'Undo');
+    await pressControl('button', 'Restore');
 
     expect(await findCaloriesRing(175)).toBeOnTheScreen();
   });
@@ -201,6 +190,49 @@ describe('marking a meal', () => {
     expect(await screen.findByRole('button', { name: 'Breakfast' })).toHaveTextContent(
       /Oatmeal350 kcal/,
     );
+  });
+});
+
+describe('after staff replace a dish that she ate', () => {
+  async function replaceEatenDish() {
+    const app = await openMeal();
+    await pressControl('button', 'Mark eaten');
+    await republishPlan(app.patient, { items: [{ ...app.meal, title: 'Frittata', kcal: 500 }] });
+    return app;
+  }
+
+  test('the heading names her dish', async () => {
+    await replaceEatenDish();
+
+    expect(screen.getByRole('heading', { name: 'Oatmeal' })).toBeOnTheScreen();
+  });
+
+  test('changing the portion keeps her dish', async () => {
+    const { patient } = await replaceEatenDish();
+
+    await pressControl('radio', '½ portion');
+    await pressControl('button', 'Update');
+
+    await expectServerEntries(patient, [{ values: { name: 'Oatmeal', kcal: 175 } }]);
+  });
+
+  test('she can log the new dish instead', async () => {
+    const { patient } = await replaceEatenDish();
+
+    await pressControl('button', 'Frittata');
+    await pressControl('button', 'Update');
+
+    await expectServerEntries(patient, [{ values: { name: 'Frittata', kcal: 500 } }]);
+  });
+
+  test('her dish can be restored after Undo', async () => {
+    const { patient } = await replaceEatenDish();
+    await pressControl('button', 'Undo');
+    await expectServerEntries(patient, []);
+
+    await pressControl('button', 'Restore');
+
+    await expectServerEntries(patient, [{ values: { name: 'Oatmeal', kcal: 350 } }]);
   });
 });
 
@@ -319,6 +351,20 @@ describe('shopping list', () => {
 
     expect(share).toHaveBeenCalledWith({
       message: expect.stringMatching(/^Shopping list, .*\n\n- Carrots: 2$/),
+    });
+  });
+
+  test('sharing includes a checked line whose quantity changed', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const { patient, soup } = await checkLentils();
+    await republishPlan(patient, {
+      items: [{ ...soup, bodyMd: soup.bodyMd.replace('1 cup', '3 cups') }],
+    });
+
+    await pressControl('button', /Share/);
+
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining('- Red lentils: 3 cups in all (1 cup already picked up)'),
     });
   });
 });

@@ -20,7 +20,7 @@ export function ExerciseDetail({
   entry: LogEntry | undefined;
 }): ReactElement {
   const { t } = useTranslation();
-  const { markItem, unmarkItem } = usePlanActions();
+  const { markItem, unmarkEntry } = usePlanActions();
   const openLink = useOpenLink();
   const { durationMin, intensity, videoUrl, bodyMd } = exercise;
   const isDone = entry !== undefined;
@@ -31,9 +31,7 @@ export function ExerciseDetail({
       actions={
         <ActionRow
           secondary={
-            isDone
-              ? { label: t('common.undo'), onPress: () => void unmarkItem(exercise.id) }
-              : undefined
+            isDone ? { label: t('common.undo'), onPress: () => void unmarkEntry(entry) } : undefined
           }
           primary={{
             label: t(isDone ? 'plan.exercise.done' : 'plan.exercise.markDone'),

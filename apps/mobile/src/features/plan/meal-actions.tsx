@@ -9,8 +9,8 @@ import { usePlanActions } from './use-plan-actions';
 
 interface MealActionsProps {
   meal: PlanItem;
-  /** The displayed alternative. Undefined while the planned recipe is displayed. */
-  alternative: PlanItem['alternatives'][number] | undefined;
+  /** Defined while an alternative is displayed. */
+  alternativeId: string | undefined;
   entry: LogEntryOfType<'food'> | undefined;
   /** Whether she selected a recipe other than the one in `entry`. */
   isOtherRecipeSelected: boolean;
@@ -18,12 +18,12 @@ interface MealActionsProps {
 
 export function MealActions({
   meal,
-  alternative,
+  alternativeId,
   entry,
   isOtherRecipeSelected,
 }: MealActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { markItem, unmarkItem, saveEntry } = usePlanActions();
+  const { markItem, unmarkEntry, saveEntry } = usePlanActions();
   const [selectedFactor, setSelectedFactor] = useState<number | null>(null);
 
   const eatenFactor = entry ? (entry.values.portionFactor ?? 1) : 0;
@@ -36,7 +36,7 @@ export function MealActions({
     if (entry && isEaten && !isOtherRecipeSelected) {
       return saveEntry(changeMealPortion(entry, meal, portionFactor));
     }
-    return markItem(meal, { portionFactor, alternativeId: alternative?.id, existingEntry: entry });
+    return markItem(meal, { portionFactor, alternativeId, existingEntry: entry });
   }
 
   return (
@@ -45,7 +45,7 @@ export function MealActions({
       <ActionRow
         secondary={
           entry
-            ? { label: t('common.undo'), onPress: () => void unmarkItem(meal.id) }
+            ? { label: t('common.undo'), onPress: () => void unmarkEntry(entry) }
             : {
                 label: t('plan.meal.skip'),
                 onPress: () => void markItem(meal, { portionFactor: 0 }),

@@ -1,8 +1,9 @@
 import type { LogEntryOfType, PlanItem } from '@sorrel/contracts';
+import { getMealStatus } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, ListCard, ListRow, Markdown } from '../../components';
+import { Callout, ListCard, ListRow, Markdown, Text } from '../../components';
 import { DetailSection } from './detail-section';
 import { EatenSummary } from './eaten-summary';
 import { formatMealSummary } from './format-plan-item';
@@ -20,23 +21,27 @@ interface MealDetailProps {
 export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
   const { t } = useTranslation();
   const [selectedRecipeId, setSelectedRecipeId] = useState<string | null>(null);
-  const loggedRecipeId = entry?.values.alternativeId ?? meal.id;
-  const recipeId = selectedRecipeId ?? loggedRecipeId;
-  const alternative = meal.alternatives.find(({ id }) => id === recipeId);
-  const recipe = alternative ?? meal;
-  const otherRecipes = [meal, ...meal.alternatives].filter((other) => other !== recipe);
-  const servingCount = recipe.recipeServingCount ?? 1;
+  const recipes = [meal, ...meal.alternatives];
+  const eatenValues = getMealStatus(entry) === 'skipped' ? undefined : entry?.values;
+  const defaultId = eatenValues?.alternativeId ?? meal.id;
+  const defaultTitle = eatenValues?.name ?? meal.title;
+  // Undefined when a later version has replaced or removed the dish that she ate.
+  const defaultRecipe = recipes.find(({ id, title }) => id === defaultId && title === defaultTitle);
+  const recipe = recipes.find(({ id }) => id === selectedRecipeId) ?? defaultRecipe;
+  const isOtherRecipeSelected = recipe !== defaultRecipe;
+  const otherRecipes = recipes.filter((other) => other !== recipe);
+  const servingCount = recipe?.recipeServingCount ?? 1;
 
   return (
     <PlanItemScaffold
       item={meal}
-      contentKey={recipe.id}
+      contentKey={recipe?.id}
       actions={
         <MealActions
           meal={meal}
-          alternative={alternative}
+          alternativeId={recipe === meal ? undefined : recipe?.id}
           entry={entry}
-          isOtherRecipeSelected={recipeId !== loggedRecipeId}
+          isOtherRecipeSelected={isOtherRecipeSelected}
         />
       }
     >
@@ -45,16 +50,27 @@ export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
           icon="restaurant"
           tone="food"
           overline={t(`plan.rows.${meal.slot}`)}
-          title={recipe.title}
+          title={recipe?.title ?? defaultTitle}
           subtitle={
-            recipe.portion ? t('plan.meal.portionSize', { portion: recipe.portion }) : undefined
+            recipe?.portion ? t('plan.meal.portionSize', { portion: recipe.portion }) : undefined
           }
-          pills={<PlanItemPills itemId={meal.id} entry={entry} />}
+          pills={
+            <PlanItemPills itemId={meal.id} entry={isOtherRecipeSelected ? undefined : entry} />
+          }
         />
-        <NutritionFacts recipe={recipe} />
+        {recipe ? (
+          <NutritionFacts recipe={recipe} />
+        ) : (
+          <Text color="textSecondary">{t('plan.meal.replaced')}</Text>
+        )}
       </DetailSection>
-      {entry && <EatenSummary entry={entry} />}
-      {recipe.bodyMd ? (
+      {entry && (
+        <EatenSummary
+          entry={entry}
+          onPress={isOtherRecipeSelected ? () => setSelectedRecipeId(null) : undefined}
+        />
+      )}
+      {recipe?.bodyMd ? (
         <DetailSection>
           {servingCount > 1 && (
             <Callout

@@ -10,23 +10,22 @@ interface MarkTarget {
   entry: LogEntry | undefined;
 }
 
-/** Returns the handler of a card's circle, which marks or unmarks the item and offers Undo. */
+/** Returns the handler of a card's circle, which marks or unmarks the item reversibly. */
 export function useMarkToggle({ item, entry }: MarkTarget): () => void {
   const { t } = useTranslation();
-  const { markItem, unmarkItem, saveEntry } = usePlanActions();
+  const { markItem, unmarkEntry, deleteEntry } = usePlanActions();
   const showToast = useToast();
-
-  function showUndoToast(message: string, undo: () => Promise<boolean>): void {
-    showToast({ message, action: { label: t('common.undo'), onPress: () => void undo() } });
-  }
 
   async function toggleMark(): Promise<void> {
     if (entry) {
-      if (await unmarkItem(entry.id)) showUndoToast(t('plan.unmarked'), () => saveEntry(entry));
+      await unmarkEntry(entry);
     } else if (item && (await markItem(item))) {
       const messageKey =
         item.kind === 'meal' ? 'plan.meal.markedEaten' : 'plan.exercise.markedDone';
-      showUndoToast(t(messageKey, { title: item.title }), () => unmarkItem(item.id));
+      showToast({
+        message: t(messageKey, { title: item.title }),
+        action: { label: t('common.undo'), onPress: () => void deleteEntry(item.id) },
+      });
     }
   }
 

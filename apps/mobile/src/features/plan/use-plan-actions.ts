@@ -1,7 +1,9 @@
 import type { LogEntry, PlanItem } from '@sorrel/contracts';
 import { createExerciseEntry, createMealEntry } from '@sorrel/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../components';
 import { useDeviceAdapters } from '../../device/device-adapters-context';
 import { usePatientActions } from '../../store';
 import { ignoreError } from '../../sync/ignore-error';
@@ -16,14 +18,21 @@ interface MarkOptions {
 /** Each action resolves to whether the device stored the change, and reports a failure itself. */
 interface PlanActions {
   markItem: (item: PlanItem, options?: MarkOptions) => Promise<boolean>;
-  unmarkItem: (itemId: string) => Promise<boolean>;
+  /** Offers to restore `entry`, because the plan may no longer have what it recorded. */
+  unmarkEntry: (entry: LogEntry) => Promise<boolean>;
   saveEntry: (entry: LogEntry) => Promise<boolean>;
+  deleteEntry: (entryId: string) => Promise<boolean>;
 }
 
 export function usePlanActions(): PlanActions {
+  const { t } = useTranslation();
   const { clock } = useDeviceAdapters();
   const { saveLogEntry, deleteLogEntry } = usePatientActions();
   const awaitWrite = useRecordWrite();
+  const showToast = useToast();
+
+  const saveEntry = (entry: LogEntry): Promise<boolean> => awaitWrite(saveLogEntry(entry));
+  const deleteEntry = (entryId: string): Promise<boolean> => awaitWrite(deleteLogEntry(entryId));
 
   return {
     markItem: async (item, options) => {
@@ -37,7 +46,17 @@ export function usePlanActions(): PlanActions {
       if (isStored) void ignoreError(notificationAsync(NotificationFeedbackType.Success));
       return isStored;
     },
-    unmarkItem: (itemId) => awaitWrite(deleteLogEntry(itemId)),
-    saveEntry: (entry) => awaitWrite(saveLogEntry(entry)),
+    unmarkEntry: async (entry) => {
+      const isStored = await deleteEntry(entry.id);
+      if (isStored) {
+        showToast({
+          message: t('plan.unmarked'),
+          action: { label: t('plan.restore'), onPress: () => void saveEntry(entry) },
+        });
+      }
+      return isStored;
+    },
+    saveEntry,
+    deleteEntry,
   };
 }

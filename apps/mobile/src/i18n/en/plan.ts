@@ -10,6 +10,7 @@ export const plan = {
     motivation: 'Motivation',
   },
   unmarked: 'Unmarked',
+  restore: 'Restore',
   availableOn: 'You can mark this on {{date}}.',
   missing: { title: 'No longer in your plan', message: 'Your care team changed this day.' },
   meal: {
@@ -45,6 +46,7 @@ export const plan = {
     alternative: 'Or have instead',
     planned: 'Or have as planned',
     whatYouAte: 'What you ate',
+    replaced: 'Your care team has since changed this meal.',
   },
   exercise: {
     done: 'Done',
