@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     borderRadius: RADIUS.card,
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, marginVertical: SPACING.md },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

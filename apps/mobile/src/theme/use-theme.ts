@@ -9,18 +9,20 @@ interface Theme {
   shadows: { card?: string; floating: string };
 }
 
-const FLOATING_SHADOW = '0 8px 24px rgba(43, 8, 23, 0.14)';
-
 const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
-  shadows: { card: '0 6px 20px rgba(43, 8, 23, 0.07)', floating: FLOATING_SHADOW },
+  shadows: {
+    card: '0 6px 20px rgba(43, 8, 23, 0.07)',
+    floating: '0 8px 24px rgba(43, 8, 23, 0.14)',
+  },
 };
 
 const DARK_THEME: Theme = {
   isDark: true,
   colors: DARK_COLORS,
-  shadows: { floating: FLOATING_SHADOW },
+  // Opaque, to separate a pinned bar from a card of the same color beneath it.
+  shadows: { floating: '0 0 16px 2px black' },
 };
 
 export function useTheme(): Theme {
