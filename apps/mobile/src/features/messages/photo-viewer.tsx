@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components';
 import { SPACING, useTheme } from '../../theme';
 import { PrivateImage } from './private-image';
+import { ZoomView } from './zoom-view';
 
 const MAX_ZOOM_SCALE = 4;
 
@@ -27,7 +28,7 @@ export function PhotoViewer({ imageUrl, onClose }: PhotoViewerProps): ReactEleme
       onRequestClose={onClose}
     >
       <View style={[styles.fill, { backgroundColor: colors.background }]}>
-        <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
+        <ZoomView maxScale={MAX_ZOOM_SCALE}>
           <PrivateImage
             accessible
             accessibilityLabel={t('messages.photo.fullSize')}
@@ -36,7 +37,7 @@ export function PhotoViewer({ imageUrl, onClose }: PhotoViewerProps): ReactEleme
             allowDownscaling={false}
             style={styles.fill}
           />
-        </ScrollView>
+        </ZoomView>
         <IconButton
           icon="close"
           label={t('common.close')}
