@@ -67,6 +67,7 @@ test.describe('while offline', () => {
 
   test('a requested page opens on reconnect', async ({ page, context, patient }) => {
     await page.getByRole('link', { name: patient.name }).click();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Waiting for a connection');
 
     await context.setOffline(false);
 

@@ -1,12 +1,13 @@
 import { Box, Button } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { IoAlertCircle, IoCloudOffline } from 'react-icons/io5';
+import { IoAlertCircle } from 'react-icons/io5';
 
 import { describeError } from '../api/describe-error';
 import { Callout } from './callout';
 import { EmptyState } from './empty-state';
 import { LoadingState } from './loading-state';
+import { OfflineState } from './offline-state';
 
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
@@ -46,18 +47,7 @@ export function QueryState<Data>({
       </>
     );
   }
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon={IoCloudOffline}
-        tone="neutral"
-        title="Waiting for a connection"
-        headingLevel={headingLevel}
-      >
-        This will load as soon as you’re back online.
-      </EmptyState>
-    );
-  }
+  if (query.isPaused) return <OfflineState headingLevel={headingLevel} />;
   if (query.error) {
     return (
       <div role="alert">
