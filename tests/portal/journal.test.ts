@@ -4,6 +4,7 @@ import {
   expect,
   expectNoAxeViolations,
   expectWarningOnClose,
+  getSignInHeading,
   openWithLiveUpdates,
   signInWithCode,
   signOut,
@@ -82,15 +83,39 @@ test('a comment that is retried after a lost response is listed once', async ({
   await expect(getComments(page)).toHaveCount(1);
 });
 
-test('an unsent comment survives an expired session', async ({ page, server, staff, patient }) => {
-  await addJournalEntry(patient);
+test.describe('with an unsent comment and an expired session', () => {
+  test.beforeEach(async ({ page, staff, patient }) => {
+    await addJournalEntry(patient);
+    await openWithLiveUpdates(page, `/patients/${patient.id}/journal`);
+    await page.getByRole('textbox').fill(COMMENT);
+    await staff.api.signOut();
+    await expect(getSignInHeading(page)).toBeVisible();
+  });
+
+  test('signing in shows it', async ({ page, server, staff }) => {
+    await signInWithCode(page, server, staff.email);
+
+    await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(COMMENT);
+  });
+
+  test('closing the page warns', async ({ page }) => {
+    await expectWarningOnClose(page);
+  });
+});
+
+test('an unsent comment on a deleted entry stays until it is discarded', async ({
+  page,
+  patient,
+}) => {
+  const entry = await addJournalEntry(patient);
   await openWithLiveUpdates(page, `/patients/${patient.id}/journal`);
   await page.getByRole('textbox').fill(COMMENT);
+  await patient.api.putJournalEntry(entry.id, markDeleted(entry));
+  await expect(page.getByRole('status').filter({ hasText: 'wasn’t sent' })).toContainText(COMMENT);
 
-  await staff.api.signOut();
-  await signInWithCode(page, server, staff.email);
+  await page.getByRole('button', { name: 'Discard' }).click();
 
-  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(COMMENT);
+  await expect(page.getByText(COMMENT)).toBeHidden();
 });
 
 test.describe('with an unsent comment on another tab', () => {

@@ -6,31 +6,32 @@ import { useCreateCommentMutation } from '../../api/records';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { usePatient, usePatientFirstName } from '../patient-detail/use-patient';
-import { unsentComments } from './unsent-comments';
+import { getUnsentComments } from './unsent-comments';
 
 export function CommentForm({ entry }: { entry: JournalEntry }): ReactNode {
   const patient = usePatient();
   const firstName = usePatientFirstName();
   const inputRef = useRef<HTMLTextAreaElement>(null);
-  const draftKey = `${patient.id}/${entry.id}`;
+  const unsentComments = getUnsentComments(patient.id);
   const createComment = useCreateCommentMutation(patient.id, entry.id);
   const form = useSchemaForm({
     schema: journalCommentInputSchema,
-    initialValues: { body: unsentComments.get(draftKey)?.body ?? '' },
+    initialValues: { body: unsentComments.get(entry.id)?.body ?? '' },
     onSubmit: async ({ body }) => {
       // The button is disabled while it submits, which would drop the keyboard focus.
       inputRef.current?.focus();
-      await createComment.mutateAsync({ id: unsentComments.get(draftKey)?.id, body });
-      unsentComments.delete(draftKey);
+      await createComment.mutateAsync({ id: unsentComments.get(entry.id)?.id, body });
+      unsentComments.delete(entry.id);
       form.setValues({ body: '' });
     },
   });
   const hasText = form.values.body !== '';
 
   // The id changes only with the text, so a retry after a lost response adds no second comment.
-  form.watch('body', ({ value }) =>
-    unsentComments.set(draftKey, { id: crypto.randomUUID(), body: value }),
-  );
+  form.watch('body', ({ value }) => {
+    if (value.trim() === '') unsentComments.delete(entry.id);
+    else unsentComments.set(entry.id, { id: crypto.randomUUID(), body: value });
+  });
 
   return (
     <Form form={form}>

@@ -9,6 +9,7 @@ import { LoadMore } from '../../components/load-more';
 import { QueryState } from '../../components/query-state';
 import { usePatient } from '../patient-detail/use-patient';
 import { JournalEntryCard } from './journal-entry-card';
+import { OrphanedComments } from './orphaned-comments';
 
 export function JournalTab(): ReactNode {
   const journalQuery = useJournalQuery(usePatient().id);
@@ -21,6 +22,7 @@ export function JournalTab(): ReactNode {
         </Title>
         <Text c="dimmed">Newest first, in her local time. She sees your comments in the app.</Text>
       </Group>
+      {journalQuery.data && <OrphanedComments entries={journalQuery.data} />}
       <QueryState query={journalQuery}>
         {(entries) =>
           entries.length > 0 ? (

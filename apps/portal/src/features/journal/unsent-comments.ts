@@ -1,8 +1,16 @@
 import type { JournalCommentInput } from '@sorrel/contracts';
 
+type CommentsByEntryId = Map<string, JournalCommentInput>;
+
 /** Unsent text outlives its form, so that staff can check another tab while writing. */
-export const unsentComments = new Map<string, JournalCommentInput>();
+const commentsByPatientId = new Map<string, CommentsByEntryId>();
+
+export function getUnsentComments(patientId: string): CommentsByEntryId {
+  const comments = commentsByPatientId.get(patientId) ?? new Map<string, JournalCommentInput>();
+  commentsByPatientId.set(patientId, comments);
+  return comments;
+}
 
 export function hasUnsentComments(): boolean {
-  return [...unsentComments.values()].some(({ body }) => body.trim() !== '');
+  return [...commentsByPatientId.values()].some((comments) => comments.size > 0);
 }

@@ -1,10 +1,10 @@
-import { useWindowEvent } from '@mantine/hooks';
 import { Button } from '@mantine/core';
 import { useEffect, type ReactNode } from 'react';
 import { useBlocker } from 'react-router';
 
 import { Dialog } from '../../components/dialog';
 import { useBeforeSignOut } from '../session/before-sign-out';
+import { useCloseWarning } from '../session/close-warning';
 import { useEditor } from './editor-context';
 
 interface UnsavedChangesGuardProps {
@@ -31,9 +31,7 @@ export function UnsavedChangesGuard({
   useEffect(() => {
     if (blocker.state === 'blocked' && !shouldBlock) blocker.proceed();
   }, [blocker, shouldBlock]);
-  useWindowEvent('beforeunload', (event) => {
-    if (shouldBlock) event.preventDefault();
-  });
+  useCloseWarning(() => shouldBlock);
   useBeforeSignOut(async () => {
     const isSaved = flushEdits ? await flushEdits() : !hasUnsavedEdits;
     return isSaved && !isFormOpen;

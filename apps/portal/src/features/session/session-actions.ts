@@ -16,8 +16,8 @@ sessionChannel.onmessage = ({ data: session }: MessageEvent<StaffSession | null>
 
 /** Loads a new document, which erases every patient record and draft from memory. */
 function resetPortal(): void {
-  // Suspending first removes the editors' beforeunload listeners.
-  flushSync(() => suspendSession('signed_out'));
+  // Clearing the session first unmounts the editors, so no close warning can cancel the load.
+  flushSync(() => useSessionStore.setState({ session: null, suspensionReason: null }));
   window.location.replace('/');
 }
 
