@@ -34,6 +34,14 @@ test('acceptance check 3: a meal marked eaten adds its calories to Logs', async 
   await expect(page.getByRole('row', { name: /Berry yogurt bowl.*350 kcal Plan/ })).toBeVisible();
 });
 
+test('printed logs name the patient', async ({ page, patient }) => {
+  await page.emulateMedia({ media: 'print' });
+
+  await page.goto(`/patients/${patient.id}/logs`);
+
+  await expect(page.getByRole('heading', { name: patient.name })).toBeVisible();
+});
+
 test('a partly eaten meal shows its portion', async ({ page, staff, patient }) => {
   const meal = buildPlanItem({ kcal: 350 });
   await publishPlan(staff, patient.id, { items: [meal] });

@@ -35,3 +35,10 @@
 .table td:last-child {
   padding-right: 0;
 }
+
+@media print {
+  .table {
+    min-width: 0;
+    zoom: 0.75;
+  }
+}

@@ -7,6 +7,7 @@
   gap: 0.25rem;
   margin-top: 0.25rem;
   padding-left: var(--avatar-column);
+  break-inside: avoid;
 }
 
 .item[data-own-side='true'] {
@@ -41,6 +42,7 @@
   border-radius: 1.25rem 1.25rem 0.375rem;
   background: var(--color-accent);
   color: var(--color-on-accent);
+  print-color-adjust: exact;
 }
 
 .bubble:has(img) {

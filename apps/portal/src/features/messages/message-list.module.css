@@ -28,3 +28,10 @@
   border-top: var(--divider);
   content: '';
 }
+
+@media print {
+  .viewport {
+    display: block;
+    overflow: visible;
+  }
+}

@@ -25,3 +25,14 @@
   padding: 1rem 1.5rem;
   border-top: var(--divider);
 }
+
+@media print {
+  .card {
+    display: block;
+    flex: none;
+  }
+
+  .footer {
+    display: none;
+  }
+}

@@ -35,7 +35,9 @@
 }
 
 @media print {
-  .header {
+  .navigation,
+  .identity > a,
+  body:has([data-print-header]) .header {
     display: none;
   }
 }

@@ -2,6 +2,7 @@
   display: flex;
   flex-direction: column;
   min-width: 0;
+  break-inside: avoid;
 }
 
 .average {

@@ -53,7 +53,7 @@ export function PrintedWeek({ changes }: { changes: PlanChanges }): ReactNode {
 
   return (
     <article aria-label="Printed week" className={classes.page}>
-      <header className={classes.header}>
+      <header className={classes.header} data-print-header>
         <div>
           <h1>{patient.name}’s plan</h1>
           {joinDetails([
