@@ -14,6 +14,10 @@ h2 {
   outline-offset: 2px;
 }
 
+@page {
+  margin: 14mm;
+}
+
 @media print {
   body {
     background: none;

@@ -1,7 +1,3 @@
-@page {
-  margin: 14mm;
-}
-
 @media screen {
   .page {
     display: none;
