@@ -98,6 +98,15 @@ test.describe('with an unsent comment and an expired session', () => {
     await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(COMMENT);
   });
 
+  test('another person’s sign-in erases it without a warning', async ({ page, server }) => {
+    const colleague = await server.createStaff({ name: 'Elena Brooks' });
+    page.on('dialog', (dialog) => dialog.dismiss());
+
+    await signInWithCode(page, server, colleague.email);
+
+    await expect(page.getByRole('button', { name: colleague.name })).toBeVisible();
+  });
+
   test('closing the page warns', async ({ page }) => {
     await expectWarningOnClose(page);
   });
