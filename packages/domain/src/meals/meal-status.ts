@@ -1,4 +1,4 @@
-import type { LogEntry } from '@sorrel/contracts';
+import type { LogEntry, LogEntryOfType } from '@sorrel/contracts';
 
 export type MealStatus = 'eaten' | 'partly_eaten' | 'swapped' | 'skipped' | 'not_logged';
 
@@ -9,4 +9,11 @@ export function getMealStatus(entry: LogEntry | undefined): MealStatus {
   if (portionFactor === 0) return 'skipped';
   if (entry.values.alternativeId) return 'swapped';
   return portionFactor < 1 ? 'partly_eaten' : 'eaten';
+}
+
+/** Returns the snapshot of what she ate, or undefined for a meal that is skipped or not logged. */
+export function getEatenValues(
+  entry: LogEntryOfType<'food'> | undefined,
+): LogEntryOfType<'food'>['values'] | undefined {
+  return getMealStatus(entry) === 'skipped' ? undefined : entry?.values;
 }

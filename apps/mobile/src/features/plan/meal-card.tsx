@@ -1,4 +1,4 @@
-import { getMealStatus, isPlanItemMarkable, type DayMeal } from '@sorrel/domain';
+import { getEatenValues, getMealStatus, isPlanItemMarkable, type DayMeal } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import { useMarkToggle } from './use-mark-toggle';
 
 /** Once she has eaten a meal, its card describes what she ate, whatever the plan says now. */
 function describeMeal({ item, entry }: DayMeal): { title: string; summary: string } {
-  const eatenValues = getMealStatus(entry) === 'skipped' ? undefined : entry?.values;
+  const eatenValues = getEatenValues(entry);
   const source = item === null ? entry.values : (eatenValues ?? { ...item, name: item.title });
   return { title: source.name, summary: formatMealSummary(source) };
 }

@@ -1,5 +1,5 @@
 import type { LogEntryOfType, PlanItem } from '@sorrel/contracts';
-import { getMealStatus } from '@sorrel/domain';
+import { getEatenValues } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,7 @@ export function MealDetail({ meal, entry }: MealDetailProps): ReactElement {
   const { t } = useTranslation();
   const [selectedRecipeId, setSelectedRecipeId] = useState<string | null>(null);
   const recipes = [meal, ...meal.alternatives];
-  const eatenValues = getMealStatus(entry) === 'skipped' ? undefined : entry?.values;
+  const eatenValues = getEatenValues(entry);
   const defaultId = eatenValues?.alternativeId ?? meal.id;
   const defaultTitle = eatenValues?.name ?? meal.title;
   // Undefined when a later version has replaced or removed the dish that she ate.

@@ -17,7 +17,7 @@ export const CHECKED_LINES_BY_WEEK = {
   defaultValue: {},
 };
 
-/** Returns the quantity that she checked, or null unless a later version has changed it. */
+/** Returns the quantity that she checked if a later version has changed it, and otherwise null. */
 export function getPreviousQuantity(
   line: ShoppingLine,
   checkedLine: CheckedLine | undefined,
