@@ -5,6 +5,7 @@ import { createDatabase, type Database } from '../../apps/api/src/database/datab
 import { migrateDatabase } from '../../apps/api/src/database/migrate-database';
 import { clinics } from '../../apps/api/src/modules/clinic/clinic.table';
 import { journalEntries } from '../../apps/api/src/modules/journal/journal.table';
+import { logEntries } from '../../apps/api/src/modules/log-entries/log-entries.table';
 import { patients } from '../../apps/api/src/modules/patients/patients.table';
 import { planItems } from '../../apps/api/src/modules/plans/plans.table';
 import { staffMembers } from '../../apps/api/src/modules/staff/staff.table';
@@ -27,6 +28,13 @@ async function applyLongNamesAndImperialUnits(database: Database): Promise<void>
   await database.update(planItems).set({
     content: sql`content || jsonb_build_object('title', (content ->> 'title') || ${TITLE_SUFFIX})`,
   });
+  // An entry whose name differs from its plan item's title is displayed as a replaced dish.
+  await database
+    .update(logEntries)
+    .set({
+      values: sql`"values" || jsonb_build_object('name', ("values" ->> 'name') || ${TITLE_SUFFIX})`,
+    })
+    .where(eq(logEntries.source, 'plan'));
   await database
     .update(patients)
     .set({
